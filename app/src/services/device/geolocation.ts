@@ -1,0 +1,16 @@
+import Geolocation from '@react-native-community/geolocation';
+import type {PositionReader} from './types';
+
+// Its own prompt would ask for a precise location; `locate` has already asked.
+Geolocation.setRNConfiguration({
+  skipPermissionRequests: true,
+  authorizationLevel: 'whenInUse',
+  enableBackgroundLocationUpdates: false,
+  locationProvider: 'auto',
+});
+
+export const getCurrentPosition: PositionReader = (
+  onPosition,
+  onFailure,
+  options,
+) => Geolocation.getCurrentPosition(onPosition, onFailure, options);
