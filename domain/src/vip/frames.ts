@@ -1,0 +1,9 @@
+import type {VipReservation} from './schemas';
+
+export interface VipFrames {
+  'reservation:update': {reservation: VipReservation};
+}
+
+export interface VipMine {
+  reservation?: VipReservation;
+}
