@@ -1,0 +1,10 @@
+import {Avatar} from './Avatar';
+import {ListRow, type ListRowProps} from './ListRow';
+
+type Props = Pick<ListRowProps, 'detail' | 'trailing' | 'onPress'> & {
+  name: string;
+};
+
+export const PersonRow = ({name, ...rest}: Props) => (
+  <ListRow title={name} leading={<Avatar name={name} />} {...rest} />
+);
