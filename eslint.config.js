@@ -150,9 +150,9 @@ export default defineConfig(
     },
   },
   {
-    // Jest hoists mock factories above imports, so they have to use require.
-    basePath: 'app',
-    files: [...tests, '**/testing/**', 'jest*', 'jest/**'],
+    // Metro loads a module lazily, and Jest mocks one, only through require.
+    files: ['app/**'],
     rules: {'@typescript-eslint/no-require-imports': 'off'},
   },
+  {files: ['app/jest/**'], languageOptions: {globals: {jest: 'readonly'}}},
 );
