@@ -6,7 +6,7 @@ Geolocation.setRNConfiguration({
   skipPermissionRequests: true,
   authorizationLevel: 'whenInUse',
   enableBackgroundLocationUpdates: false,
-  locationProvider: 'auto',
+  locationProvider: 'android',
 });
 
 export const getCurrentPosition: PositionReader = (

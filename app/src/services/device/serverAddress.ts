@@ -3,7 +3,9 @@ import settings from '../../../app.json';
 
 const DEVELOPMENT_PORT = 3000;
 
-type SourceCode = TurboModule & {getConstants(): {scriptURL: string}};
+interface SourceCode extends TurboModule {
+  getConstants(): {scriptURL: string};
+}
 
 /** Whichever host served the bundle is one this phone can reach. */
 const metroHost = (): string => {

@@ -18,9 +18,11 @@ const shareBytes = (
 ): Promise<ShareOutcome> => {
   // The name becomes a path in the cache, and Android adds the extension itself.
   const filename = name.replace(/[\\/:*?"<>|]/g, '-');
+  // Android misreads a data address whose type has a charset.
+  const type = mimeType.replace(/;.*/, '');
   return openSheet({
-    url: `data:${mimeType};base64,${base64}`,
-    type: mimeType,
+    url: `data:${type};base64,${base64}`,
+    type,
     filename:
       Platform.OS === 'android' ? filename.replace(/\.\w+$/, '') : filename,
     // The library's file provider serves the internal cache only.
