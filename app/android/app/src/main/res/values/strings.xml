@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">LiveRequests</string>
+    <string name="app_name">Live Requests</string>
 </resources>

@@ -1,0 +1,22 @@
+const {existsSync} = require('node:fs');
+const path = require('node:path');
+
+const FIREBASE_FILES = {
+  android: 'android/app/google-services.json',
+  ios: 'ios/GoogleService-Info.plist',
+};
+
+// Firebase fails the build or the launch without its file, so it is left out
+// (null) on each platform that lacks one.
+const platforms = Object.fromEntries(
+  Object.entries(FIREBASE_FILES)
+    .filter(([, file]) => !existsSync(path.join(__dirname, file)))
+    .map(([platform]) => [platform, null]),
+);
+
+module.exports = {
+  dependencies: {
+    '@react-native-firebase/app': {platforms},
+    '@react-native-firebase/crashlytics': {platforms},
+  },
+};
