@@ -94,7 +94,7 @@ describe('refusals', () => {
     ['<!DOCTYPE NML [<!ENTITY a "aa">]><NML>&a;</NML>', /entities/],
     ['<NML>&a;</NML>', /damaged/],
     ['Title,Artist\n"One,A\nTwo,B\n', /never closed/],
-    ['Title,Artist\n"One,A\nTwo,"B"\nThree,C', /never closed at “One,A”/],
+    ['Title,Artist\n"One,A\nTwo,"B"\nThree,C', /never closed at “"One,A”/],
   ])('explains what is wrong with %j', async (content, message) => {
     await expect(read(content)).rejects.toThrow(message);
   });
