@@ -1,5 +1,6 @@
 import {MAX_LIBRARY_TRACKS} from '@live-requests/domain/library/limits';
 import type {SkipGroup, SkipReason} from '@live-requests/domain/library/types';
+import {MAX_SONG_TEXT} from '@live-requests/domain/queue/limits';
 import {songKey} from '@live-requests/domain/queue/songKey';
 import {LibraryFileError, type Entry} from './entry';
 
@@ -11,8 +12,6 @@ export interface Track {
   musicalKey: string | null;
 }
 
-/** The longest title or artist that a request may carry. */
-const MAX_NAME_LENGTH = 120;
 const MAX_EXAMPLES = 5;
 const BLANKS = /[\s\p{Cc}\u200b]+/gu;
 const FILE_PATH =
@@ -28,10 +27,10 @@ function cleanName(raw = ''): string {
   if (FILE_PATH.test(name)) {
     return '';
   }
-  const letters = name.length > MAX_NAME_LENGTH ? Array.from(name) : [];
+  const letters = name.length > MAX_SONG_TEXT ? Array.from(name) : [];
   return copy(
-    letters.length > MAX_NAME_LENGTH
-      ? `${letters.slice(0, MAX_NAME_LENGTH - 1).join('')}…`
+    letters.length > MAX_SONG_TEXT
+      ? `${letters.slice(0, MAX_SONG_TEXT - 1).join('')}…`
       : name,
   );
 }
