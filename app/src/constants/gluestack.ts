@@ -8,12 +8,13 @@ export const gluestackConfig = {
     colors: brand,
     space,
     radii: radius,
-    opacity: {hovered: 0.88, pressed: 0.65, disabled: 0.45},
+    opacity: {pressed: 0.65, disabled: 0.45},
   },
   components: {
     Pressable: {
       theme: {
-        ':hover': {opacity: '$hovered'},
+        // Fading on hover would take labels below a contrast of 4.5.
+        ':hover': {filter: 'brightness(0.96)'},
         ':active': {opacity: '$pressed'},
         ':disabled': {opacity: '$disabled'},
       },

@@ -93,11 +93,12 @@ export const Screen = ({
         <KeyboardAvoidingView
           behavior="padding"
           enabled={!nested}
+          role={nested ? undefined : 'main'}
           style={styles.fill}>
           {header}
           {!nested && notice}
           {toolbar && <Column style={styles.toolbar}>{toolbar}</Column>}
-          <View role={nested ? undefined : 'main'} style={styles.fill}>
+          <View style={styles.fill}>
             <NestedScreenContext value>{content}</NestedScreenContext>
           </View>
           {footer && (

@@ -27,6 +27,7 @@ export const DraggablePanel = ({onClose, locked, children}: PanelProps) => {
         handleComponent={Handle}
         enablePanDownToClose={!locked}
         enableOverDrag={false}
+        overDragResistanceFactor={0}
         topInset={top + space.section}
         onClose={onClose}
         style={styles.sheet}>

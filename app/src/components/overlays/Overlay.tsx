@@ -29,6 +29,8 @@ export const Overlay = ({label, onClose, closeOnScrim, children}: Props) => {
       <KeyboardAvoidingView
         behavior="padding"
         onAccessibilityEscape={onClose}
+        // Takes the first focus; a button still off screen would be scrolled to.
+        tabIndex={-1}
         style={styles.layer}>
         {children}
       </KeyboardAvoidingView>
