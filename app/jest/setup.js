@@ -16,3 +16,13 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@shopify/flash-list', () => ({
   FlashList: require('react-native').FlatList,
 }));
+
+// The bottom sheet draws a dozen of these harmless warnings each time it opens.
+const {warn} = console;
+console.warn = (message, ...rest) => {
+  if (
+    !String(message).includes('Dependencies should only be used on the web')
+  ) {
+    warn(message, ...rest);
+  }
+};

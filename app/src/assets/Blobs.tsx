@@ -15,7 +15,7 @@ export const Blobs = () => {
           d="M14 0c-3 20 10 30 26 33s20 14 25 28 22 20 35 15V0Z"
         />
         <Path fill={colors.blobDeep} d="M56 0c0 14 9 18 19 21s13 16 25 17V0Z" />
-        <Circle cx={9} cy={27} r={3} fill={colors.brand} />
+        <Circle cx={5} cy={10} r={2.5} fill={colors.brand} />
       </Svg>
       <Svg width={size} height={size} viewBox="0 0 100 100" style={styles.foot}>
         <Path
@@ -23,7 +23,7 @@ export const Blobs = () => {
           d="M0 34c16-6 29 4 33 19s15 19 29 21 23 12 21 26H0Z"
         />
         <Path fill={colors.blobDeep} d="M0 68c12-2 17 6 21 14s17 6 20 18H0Z" />
-        <Circle cx={92} cy={76} r={4.5} fill={colors.blobDeep} />
+        <Circle cx={94} cy={90} r={4} fill={colors.blobDeep} />
       </Svg>
     </View>
   );

@@ -23,6 +23,9 @@ test('a busy or disabled button sends nothing twice', async () => {
   await userEvent.press(screen.getByRole('button', {name: 'Send'}));
 
   screen.rerender(<Button label="Send" onPress={send} disabled />);
+  expect(screen.getByRole('button', {name: 'Send'})).toHaveStyle({
+    opacity: 0.45,
+  });
   await userEvent.press(screen.getByRole('button', {name: 'Send'}));
   expect(send).toHaveBeenCalledTimes(1);
 });
