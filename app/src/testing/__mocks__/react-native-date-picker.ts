@@ -1,0 +1,2 @@
+// A test picks with fireEvent(screen.UNSAFE_getByType(DatePicker), 'confirm', date).
+export default 'DatePicker';

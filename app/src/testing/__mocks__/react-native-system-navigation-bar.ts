@@ -1,0 +1,1 @@
+export default {setImmersive: jest.fn(async () => {})};
