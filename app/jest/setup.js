@@ -1,4 +1,3 @@
-/* eslint-env jest */
 globalThis.WebSocket = require('ws');
 
 jest.mock(

@@ -1,9 +1,10 @@
+import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {useTheme} from '../hooks/useTheme';
 
 /** Flat peach shapes running off two corners of their parent. */
-export const Blobs = () => {
+export const Blobs = (): ReactElement => {
   const {colors} = useTheme();
   const {width, height} = useWindowDimensions();
   const size = Math.min(width * 0.85, height * 0.7);

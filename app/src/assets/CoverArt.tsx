@@ -106,7 +106,7 @@ const hash = (text: string): number =>
   );
 
 /** Fills its parent, and darkens towards the foot so that white text reads. */
-export const CoverArt = ({seed}: {seed: string}) => {
+export const CoverArt = ({seed}: {seed: string}): ReactElement => {
   const id = useId().replace(/\W/g, '');
   const number = hash(seed);
   const [from, to] = grounds[number % grounds.length] ?? grounds[0];

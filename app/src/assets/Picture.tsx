@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {G, Path} from 'react-native-svg';
 import {brand} from '../constants/palettes';
@@ -6,7 +7,7 @@ import {pictures, type PictureName} from './pictures';
 
 type Props = {name: PictureName; size?: number};
 
-export const Picture = ({name, size = 120}: Props) => {
+export const Picture = ({name, size = 120}: Props): ReactElement => {
   const {colors, scheme} = useTheme();
   const {body, accent, lines} = pictures[name];
   return (

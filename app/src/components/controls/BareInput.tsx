@@ -1,5 +1,5 @@
 import {Input, InputField} from '@gluestack-ui/themed/build/components/Input';
-import type {ComponentType, Ref} from 'react';
+import type {ComponentType, Ref, ReactElement} from 'react';
 import type {TextInput, TextInputProps, ViewProps} from 'react-native';
 import {typography} from '../../constants/typography';
 import {themedStyles, useTheme} from '../../hooks/useTheme';
@@ -14,7 +14,7 @@ const Frame = Input as unknown as ComponentType<
 const Field = InputField as unknown as ComponentType<BareInputProps>;
 
 /** Typed text with no edge of its own, for fields and bars to frame. */
-export const BareInput = ({invalid, style, ...rest}: Props) => {
+export const BareInput = ({invalid, style, ...rest}: Props): ReactElement => {
   const {colors, scheme} = useTheme();
   const styles = useStyles();
   return (

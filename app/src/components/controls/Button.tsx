@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {radius, shadows, sizes, space} from '../../constants/metrics';
 import type {Palette} from '../../constants/palettes';
@@ -48,7 +49,7 @@ export const Button = ({
   spokenLabel = label,
   style,
   testID,
-}: Props) => {
+}: Props): ReactElement => {
   const color = useTheme().colors[labelColors[variant]];
   const variants = useVariants();
   return (

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {radius, space} from '../../constants/metrics';
 import {themedStyles, useTheme} from '../../hooks/useTheme';
@@ -24,7 +25,7 @@ export const Chip = ({
   role = 'radio',
   spokenLabel,
   ...rest
-}: Props) => {
+}: Props): ReactElement => {
   const {colors} = useTheme();
   const styles = useStyles();
   return (

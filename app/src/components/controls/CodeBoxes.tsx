@@ -1,4 +1,4 @@
-import {useRef, type Ref, useImperativeHandle} from 'react';
+import {useRef, type Ref, useImperativeHandle, type ReactElement} from 'react';
 import {OtpInput, type OtpInputRef} from 'react-native-otp-entry';
 import {View} from 'react-native';
 import {radius, space} from '../../constants/metrics';
@@ -29,7 +29,7 @@ export const CodeBoxes = ({
   autoFocus = false,
   disabled,
   ref,
-}: Props) => {
+}: Props): ReactElement => {
   const {colors, scheme} = useTheme();
   const styles = useStyles();
   const boxes = useRef<OtpInputRef>(null);

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {
   useController,
   type Control,
@@ -16,7 +17,7 @@ export const ControlledField = <Values extends FieldValues, Output>({
   control,
   name,
   ...rest
-}: Props<Values, Output>) => {
+}: Props<Values, Output>): ReactElement => {
   const {field, fieldState} = useController({control, name});
   return (
     <TextField

@@ -1,4 +1,4 @@
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Text} from '../display/Text';
 import {Row} from '../layout/Row';
@@ -16,7 +16,13 @@ type Props = PropsWithChildren<
 >;
 
 /** The label above any input, and its hint, error and counter below. */
-export const FieldFrame = ({label, hint, error, counter, children}: Props) => (
+export const FieldFrame = ({
+  label,
+  hint,
+  error,
+  counter,
+  children,
+}: Props): ReactElement => (
   <Stack style={styles.frame}>
     {label ? <Text variant="label">{label}</Text> : null}
     {children}

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {radius, sizes} from '../../constants/metrics';
 import type {Palette} from '../../constants/palettes';
@@ -30,7 +31,7 @@ export const IconButton = ({
   label,
   variant = 'plain',
   ...rest
-}: Props) => {
+}: Props): ReactElement => {
   const {colors} = useTheme();
   const styles = useStyles();
   return (

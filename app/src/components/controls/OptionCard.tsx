@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {radius, sizes, space} from '../../constants/metrics';
 import {themedStyles, useTheme} from '../../hooks/useTheme';
@@ -25,7 +26,7 @@ export const OptionCard = ({
   icon: Icon,
   selected,
   ...rest
-}: Props) => {
+}: Props): ReactElement => {
   const {colors} = useTheme();
   const styles = useStyles();
   return (

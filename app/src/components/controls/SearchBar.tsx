@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import {useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {radius, shadows, sizes, space} from '../../constants/metrics';
 import {themedStyles, useTheme} from '../../hooks/useTheme';
@@ -14,7 +14,7 @@ type Props = Pick<BareInputProps, 'ref' | 'autoFocus' | 'onSubmitEditing'> & {
   onChangeText: (text: string) => void;
 };
 
-export const SearchBar = ({label, ...input}: Props) => {
+export const SearchBar = ({label, ...input}: Props): ReactElement => {
   const {colors} = useTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);

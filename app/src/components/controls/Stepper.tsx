@@ -1,5 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import type {ReactElement} from 'react';
 import {radius, sizes, space} from '../../constants/metrics';
 import {themedStyles} from '../../hooks/useTheme';
 import {Text} from '../display/Text';
@@ -23,7 +24,7 @@ export const Stepper = ({
   max,
   onChange,
   disabled,
-}: Props) => {
+}: Props): ReactElement => {
   const styles = useStyles();
   return (
     <Row gap="xs" role="group" aria-label={label}>

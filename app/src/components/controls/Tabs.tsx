@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 import {radius, space} from '../../constants/metrics';
 import {themedStyles} from '../../hooks/useTheme';
@@ -23,7 +24,7 @@ export const Tabs = <Key extends string>({
   value,
   onChange,
   variant = 'segmented',
-}: Props<Key>) => {
+}: Props<Key>): ReactElement => {
   const styles = useStyles();
   const activeTone = variant === 'segmented' ? 'onBrand' : 'brand';
   return (

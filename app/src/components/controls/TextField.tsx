@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import {useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {radius, sizes, space} from '../../constants/metrics';
 import {themedStyles} from '../../hooks/useTheme';
@@ -28,7 +28,7 @@ export const TextField = ({
   onFocus,
   onBlur,
   ...input
-}: TextFieldProps) => {
+}: TextFieldProps): ReactElement => {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {radius, space} from '../../constants/metrics';
 import {brand} from '../../constants/palettes';
@@ -20,7 +21,7 @@ export const ToggleRow = ({
   value,
   onChange,
   disabled,
-}: Props) => {
+}: Props): ReactElement => {
   const styles = useStyles();
   return (
     <Touchable

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {sizes} from '../../constants/metrics';
 import {PressableBase, type PressableBaseProps} from '../theme/primitives';
@@ -10,7 +11,7 @@ export const Touchable = ({
   style,
   onPress,
   ...rest
-}: Props) => {
+}: Props): ReactElement => {
   // Browsers press only real buttons with Space; radios and switches need it too.
   const pressOnSpace = (event: {key?: string; preventDefault: () => void}) => {
     if (event.key === ' ' && role !== 'button' && !rest.disabled) {

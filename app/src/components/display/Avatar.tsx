@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius} from '../../constants/metrics';
 import {brand} from '../../constants/palettes';
@@ -5,7 +6,7 @@ import {Text} from './Text';
 
 type Props = {name: string; size?: number};
 
-export const Avatar = ({name, size = 40}: Props) => {
+export const Avatar = ({name, size = 40}: Props): ReactElement => {
   // Destructuring reads a whole code point, so an emoji is not cut in half.
   const [initial = '?'] = name.trim();
   return (

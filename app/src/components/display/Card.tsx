@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import type {ViewProps} from 'react-native';
 import {radius, shadows, space, type Space} from '../../constants/metrics';
 import {themedStyles} from '../../hooks/useTheme';
@@ -21,7 +22,7 @@ export const Card = ({
   onPress,
   style,
   ...rest
-}: Props) => {
+}: Props): ReactElement => {
   const styles = useStyles();
   const look = [styles.card, styles[variant], {gap: space[gap]}, style];
   return onPress ? (

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius} from '../../constants/metrics';
 import type {Tone} from '../../constants/palettes';
@@ -6,7 +7,11 @@ import type {IconComponent} from '../theme/primitives';
 
 type Props = {icon: IconComponent; size?: number; tone?: Tone};
 
-export const IconTile = ({icon: Icon, size = 40, tone = 'brand'}: Props) => {
+export const IconTile = ({
+  icon: Icon,
+  size = 40,
+  tone = 'brand',
+}: Props): ReactElement => {
   const {text, fill} = useTheme().colors.tones[tone];
   return (
     <View

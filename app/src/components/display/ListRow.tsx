@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type {ReactNode} from 'react';
+import type {ReactNode, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {sizes, space} from '../../constants/metrics';
 import {useTheme} from '../../hooks/useTheme';
@@ -33,7 +33,7 @@ export const ListRow = ({
   destructive,
   chevron = Boolean(onPress) && !trailing && !destructive,
   disabled,
-}: ListRowProps) => {
+}: ListRowProps): ReactElement => {
   const {colors} = useTheme();
   const tone = destructive ? 'danger' : undefined;
   const content = (

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import Svg, {Path} from 'react-native-svg';
 import {brand} from '../../constants/palettes';
 import {Row} from '../layout/Row';
@@ -6,7 +7,7 @@ import {Text} from './Text';
 type Props = {size?: number; markOnly?: boolean};
 
 /** A speech bubble with a sound wave in it, and the product's name. */
-export const Logo = ({size = 40, markOnly}: Props) => (
+export const Logo = ({size = 40, markOnly}: Props): ReactElement => (
   <Row accessible role="img" aria-label="Live Requests" style={{gap: size / 4}}>
     <Svg width={size} height={size} viewBox="0 0 64 64">
       <Path

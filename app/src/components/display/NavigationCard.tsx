@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type {ReactNode} from 'react';
+import type {ReactNode, ReactElement} from 'react';
 import {sizes} from '../../constants/metrics';
 import {useTheme} from '../../hooks/useTheme';
 import {Row} from '../layout/Row';
@@ -25,7 +25,7 @@ export const NavigationCard = ({
   badge,
   selected,
   onPress,
-}: Props) => {
+}: Props): ReactElement => {
   const {colors} = useTheme();
   return (
     <Card variant={selected ? 'highlight' : 'plain'} onPress={onPress}>

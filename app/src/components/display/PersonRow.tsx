@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {Avatar} from './Avatar';
 import {ListRow, type ListRowProps} from './ListRow';
 
@@ -5,6 +6,6 @@ type Props = Pick<ListRowProps, 'detail' | 'trailing' | 'onPress'> & {
   name: string;
 };
 
-export const PersonRow = ({name, ...rest}: Props) => (
+export const PersonRow = ({name, ...rest}: Props): ReactElement => (
   <ListRow title={name} leading={<Avatar name={name} />} {...rest} />
 );

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {radius, space} from '../../constants/metrics';
 import {themedStyles} from '../../hooks/useTheme';
@@ -16,7 +17,12 @@ type Props = {
   note?: string;
 };
 
-export const PriceSummary = ({title, lines, total, note}: Props) => {
+export const PriceSummary = ({
+  title,
+  lines,
+  total,
+  note,
+}: Props): ReactElement => {
   const styles = useStyles();
   return (
     <View style={styles.card}>

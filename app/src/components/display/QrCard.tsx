@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import {radius} from '../../constants/metrics';
@@ -16,7 +17,12 @@ type Props = {
 };
 
 /** Dark on white in both palettes, since many cameras miss an inverted code. */
-export const QrCard = ({value, code, label, size = 200}: Props) => {
+export const QrCard = ({
+  value,
+  code,
+  label,
+  size = 200,
+}: Props): ReactElement => {
   const {card} = useStyles();
   const quietZone = size / 8;
   return (

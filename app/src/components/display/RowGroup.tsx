@@ -3,6 +3,7 @@ import {
   Fragment,
   isValidElement,
   type PropsWithChildren,
+  type ReactElement,
 } from 'react';
 import {StyleSheet} from 'react-native';
 import {space} from '../../constants/metrics';
@@ -14,7 +15,7 @@ import {Text} from './Text';
 type Props = PropsWithChildren<{title?: string}>;
 
 /** A few rows in one card, with lines between them. */
-export const RowGroup = ({title, children}: Props) => (
+export const RowGroup = ({title, children}: Props): ReactElement => (
   <Stack gap="sm">
     {title ? (
       <Text variant="smallStrong" tone="muted" level={2}>

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {radius} from '../../constants/metrics';
 import {Row} from '../layout/Row';
@@ -13,7 +14,12 @@ type Props = {
   onPress?: () => void;
 };
 
-export const StatTile = ({icon, label, value, onPress}: Props) => (
+export const StatTile = ({
+  icon,
+  label,
+  value,
+  onPress,
+}: Props): ReactElement => (
   <Card onPress={onPress} style={styles.tile}>
     <Row gap="sm">
       <IconTile icon={icon} size={32} />

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius, space} from '../../constants/metrics';
 import type {Tone} from '../../constants/palettes';
@@ -18,7 +19,7 @@ export const StatusChip = ({
   tone = 'neutral',
   icon: Icon,
   dot,
-}: Props) => {
+}: Props): ReactElement => {
   const {text, fill} = useTheme().colors.tones[tone];
   return (
     // The outer row keeps the chip from stretching inside a column.

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {StyleSheet, type TextProps} from 'react-native';
 import type {Palette, Tone} from '../../constants/palettes';
 import {typography, type TextVariant} from '../../constants/typography';
@@ -30,7 +31,7 @@ export const Text = ({
   level,
   style,
   ...rest
-}: Props) => {
+}: Props): ReactElement => {
   const {colors} = useTheme();
   return (
     <TextBase

@@ -1,4 +1,4 @@
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Picture} from '../../assets/Picture';
 import type {PictureName} from '../../assets/pictures';
@@ -13,7 +13,12 @@ type Props = PropsWithChildren<{
   hint?: string;
 }>;
 
-export const EmptyState = ({picture, title, hint, children}: Props) => (
+export const EmptyState = ({
+  picture,
+  title,
+  hint,
+  children,
+}: Props): ReactElement => (
   <Stack align="center" justify="center" gap="lg" style={styles.state}>
     <Picture name={picture} />
     <Stack gap="xs" style={styles.words}>

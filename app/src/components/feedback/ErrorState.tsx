@@ -1,4 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type {ReactElement} from 'react';
 import {Button} from '../controls/Button';
 import {EmptyState} from './EmptyState';
 
@@ -16,7 +17,7 @@ export const ErrorState = ({
   message,
   onRetry,
   retrying,
-}: Props) => (
+}: Props): ReactElement => (
   <EmptyState
     picture={offline ? 'offline' : 'problem'}
     title={title}

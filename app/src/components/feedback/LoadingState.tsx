@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {space} from '../../constants/metrics';
 import {brand} from '../../constants/palettes';
@@ -7,7 +8,7 @@ import {Spinner} from '../theme/primitives';
 
 type Props = {label?: string};
 
-export const LoadingState = ({label}: Props) => (
+export const LoadingState = ({label}: Props): ReactElement => (
   <Stack align="center" justify="center" style={styles.state}>
     <Spinner
       aria-label={label ?? 'Loading'}

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius, sizes, space} from '../../constants/metrics';
 import type {Tone} from '../../constants/palettes';
@@ -29,7 +30,7 @@ export const Notice = ({
   tone = 'brand',
   icon: Icon = toneIcons[tone] ?? Info,
   action,
-}: NoticeProps) => {
+}: NoticeProps): ReactElement => {
   const {colors} = useTheme();
   const {text, fill} = colors.tones[tone];
   return (

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {radius} from '../../constants/metrics';
 import {themedStyles} from '../../hooks/useTheme';
@@ -8,7 +9,7 @@ type Props = {
   value: number;
 };
 
-export const ProgressBar = ({label, value}: Props) => {
+export const ProgressBar = ({label, value}: Props): ReactElement => {
   const styles = useStyles();
   const percent = Math.round(Math.min(Math.max(value || 0, 0), 1) * 100);
   return (

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {radius, shadows, space, widths} from '../../constants/metrics';
 import {themedStyles, useTheme} from '../../hooks/useTheme';
@@ -14,7 +15,7 @@ export const ToastCard = ({
   tone = 'success',
   action,
   onDone,
-}: Props) => {
+}: Props): ReactElement => {
   const {colors} = useTheme();
   const styles = useStyles();
   return (

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import {space} from '../../constants/metrics';
@@ -16,7 +17,7 @@ const layouts = {
 };
 
 /** Goes last in the app, once. */
-export const ToastHost = () => (
+export const ToastHost = (): ReactElement => (
   <Toast
     config={layouts}
     type="card"

@@ -1,4 +1,4 @@
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {View} from 'react-native';
 import {Blobs} from '../../assets/Blobs';
 import {radius, shadows, space, widths} from '../../constants/metrics';
@@ -14,7 +14,11 @@ type Props = PropsWithChildren<{
 }>;
 
 /** A centred card with the logo, over blobs: the way into the app. */
-export const BlobScreen = ({title, subtitle, children}: Props) => {
+export const BlobScreen = ({
+  title,
+  subtitle,
+  children,
+}: Props): ReactElement => {
   const styles = useStyles();
   return (
     <Screen backdrop={<Blobs />}>

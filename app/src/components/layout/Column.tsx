@@ -1,4 +1,4 @@
-import {createContext, useContext} from 'react';
+import {createContext, useContext, type ReactElement} from 'react';
 import {StyleSheet, View, type ViewProps, type ViewStyle} from 'react-native';
 import {space, widths} from '../../constants/metrics';
 
@@ -13,7 +13,7 @@ export const useColumnStyle = (): ViewStyle[] => [
 ];
 
 /** The screen's centred column, gutters included. */
-export const Column = ({style, ...rest}: ViewProps) => (
+export const Column = ({style, ...rest}: ViewProps): ReactElement => (
   <View style={[useColumnStyle(), style]} {...rest} />
 );
 

@@ -1,4 +1,9 @@
-import {useEffect, useState, type PropsWithChildren} from 'react';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import {Animated, Easing, Platform} from 'react-native';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 
@@ -9,7 +14,7 @@ type Props = PropsWithChildren<{
   id?: string;
 }>;
 
-export const DropIn = ({fresh = true, id, children}: Props) => {
+export const DropIn = ({fresh = true, id, children}: Props): ReactElement => {
   const moves = !useReducedMotion() && fresh;
   const [progress] = useState(() => new Animated.Value(moves ? 0 : 1));
 

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius, space} from '../../constants/metrics';
 import {brand} from '../../constants/palettes';
@@ -14,7 +14,7 @@ type Props = {
   actions?: ReactNode;
 };
 
-export const HomeHeader = ({title, subtitle, actions}: Props) => (
+export const HomeHeader = ({title, subtitle, actions}: Props): ReactElement => (
   <View style={[styles.band, {paddingTop: useScreenInsets().top}]}>
     <Column style={styles.bar}>
       <Stack grow gap="xxs">

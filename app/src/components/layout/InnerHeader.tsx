@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type {ReactNode} from 'react';
+import type {ReactNode, ReactElement} from 'react';
 import {View} from 'react-native';
 import {sizes, space} from '../../constants/metrics';
 import {themedStyles} from '../../hooks/useTheme';
@@ -24,7 +24,7 @@ export const InnerHeader = ({
   onBack,
   actions,
   align = 'center',
-}: Props) => {
+}: Props): ReactElement => {
   const styles = useStyles();
   const centered = align === 'center';
   return (

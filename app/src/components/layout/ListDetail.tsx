@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, ReactElement} from 'react';
 import {View} from 'react-native';
 import {themedStyles} from '../../hooks/useTheme';
 import {useWidthClass} from '../../hooks/useWidthClass';
@@ -12,7 +12,11 @@ type Props = {
 };
 
 /** Side by side on a tablet; on a phone the detail takes the list's place. */
-export const ListDetail = ({list, detail, placeholder}: Props) => {
+export const ListDetail = ({
+  list,
+  detail,
+  placeholder,
+}: Props): ReactElement => {
   const styles = useStyles();
   const split = useWidthClass() === 'tablet';
   return (

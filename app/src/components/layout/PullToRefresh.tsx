@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {RefreshControl, type RefreshControlProps} from 'react-native';
 import {brand} from '../../constants/palettes';
 
@@ -7,7 +7,7 @@ type Props = Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> & {
 };
 
 /** Spins until `onRefresh` settles, and never for a background refetch. */
-export const PullToRefresh = ({onRefresh, ...rest}: Props) => {
+export const PullToRefresh = ({onRefresh, ...rest}: Props): ReactElement => {
   const [refreshing, setRefreshing] = useState(false);
   const refresh = async () => {
     setRefreshing(true);

@@ -1,4 +1,9 @@
-import {useContext, type PropsWithChildren, type ReactNode} from 'react';
+import {
+  useContext,
+  type PropsWithChildren,
+  type ReactNode,
+  type ReactElement,
+} from 'react';
 import {KeyboardAvoidingView, ScrollView, StatusBar, View} from 'react-native';
 import {space, type Space} from '../../constants/metrics';
 import {themedStyles, useTheme} from '../../hooks/useTheme';
@@ -41,7 +46,7 @@ export const Screen = ({
   gap = 'lg',
   onRefresh,
   children,
-}: Props) => {
+}: Props): ReactElement => {
   const {scheme} = useTheme();
   const styles = useStyles();
   const insets = useScreenInsets();

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {StyleSheet, View, type ViewProps, type ViewStyle} from 'react-native';
 import {space, type Space} from '../../constants/metrics';
 
@@ -17,7 +18,7 @@ export const Stack = ({
   grow,
   style,
   ...rest
-}: StackProps) => (
+}: StackProps): ReactElement => (
   <View
     style={[
       {gap: space[gap], alignItems: align, justifyContent: justify},

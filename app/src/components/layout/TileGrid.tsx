@@ -1,4 +1,9 @@
-import {Children, isValidElement, type PropsWithChildren} from 'react';
+import {
+  Children,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../constants/metrics';
 import {useWidthClass, type WidthClass} from '../../hooks/useWidthClass';
@@ -7,7 +12,10 @@ type Props = PropsWithChildren<{columns?: Record<WidthClass, number>}>;
 
 const tileColumns = {phone: 2, foldable: 3, tablet: 3};
 
-export const TileGrid = ({columns = tileColumns, children}: Props) => {
+export const TileGrid = ({
+  columns = tileColumns,
+  children,
+}: Props): ReactElement => {
   const width = `${100 / columns[useWidthClass()]}%` as const;
   return (
     <View style={styles.grid}>

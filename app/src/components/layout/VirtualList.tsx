@@ -47,7 +47,7 @@ export const VirtualList = <Item,>({
   gap = 'md',
   onRefresh,
   ...rest
-}: Props<Item>) => {
+}: Props<Item>): ReactElement => {
   const renderItem = useCallback(
     ({item, index}: {item: Item; index: number}) => (
       <Column style={{paddingBottom: space[gap]}}>

@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {ListRow} from '../display/ListRow';
 import type {IconComponent} from '../theme/primitives';
@@ -15,7 +16,11 @@ export type SheetAction = {
 type Props = Omit<SheetProps, 'locked'> & {actions: readonly SheetAction[]};
 
 /** A menu that closes once something is chosen. Destructive rows go last. */
-export const ActionSheet = ({actions, children, ...sheet}: Props) => {
+export const ActionSheet = ({
+  actions,
+  children,
+  ...sheet
+}: Props): ReactElement => {
   const ordered = [
     ...actions.filter(action => !action.destructive),
     ...actions.filter(action => action.destructive),

@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode, ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radius, space, widths} from '../../constants/metrics';
@@ -6,7 +6,7 @@ import {themedStyles} from '../../hooks/useTheme';
 
 type Props = PropsWithChildren<{footer?: ReactNode}>;
 
-export const CenteredPanel = ({footer, children}: Props) => {
+export const CenteredPanel = ({footer, children}: Props): ReactElement => {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   return (

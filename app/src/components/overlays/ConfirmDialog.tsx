@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {Dialog, type DialogProps} from './Dialog';
 
 type Props = Omit<DialogProps, 'action' | 'children'> & {
@@ -14,7 +15,7 @@ export const ConfirmDialog = ({
   destructive,
   busy,
   ...rest
-}: Props) => (
+}: Props): ReactElement => (
   <Dialog
     action={{
       label: confirmLabel,

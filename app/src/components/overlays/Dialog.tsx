@@ -1,4 +1,4 @@
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button, type ButtonVariant} from '../controls/Button';
 import {Text} from '../display/Text';
@@ -34,7 +34,7 @@ export const Dialog = ({
   action,
   cancelLabel = action ? 'Cancel' : 'Close',
   children,
-}: DialogProps) => {
+}: DialogProps): ReactElement | null => {
   if (!visible) {
     return null;
   }

@@ -1,5 +1,5 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -13,7 +13,11 @@ export type PanelProps = PropsWithChildren<{
 
 const Handle = () => <View style={useStyles().handle} />;
 
-export const DraggablePanel = ({onClose, locked, children}: PanelProps) => {
+export const DraggablePanel = ({
+  onClose,
+  locked,
+  children,
+}: PanelProps): ReactElement => {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   return (

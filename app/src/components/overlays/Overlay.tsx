@@ -1,4 +1,4 @@
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {KeyboardAvoidingView, Modal, StyleSheet, View} from 'react-native';
 import {themedStyles} from '../../hooks/useTheme';
 
@@ -10,7 +10,12 @@ type Props = PropsWithChildren<{
 }>;
 
 /** A dimmed layer that holds focus and stays above the keyboard. */
-export const Overlay = ({label, onClose, closeOnScrim, children}: Props) => {
+export const Overlay = ({
+  label,
+  onClose,
+  closeOnScrim,
+  children,
+}: Props): ReactElement => {
   const styles = useStyles();
   return (
     <Modal

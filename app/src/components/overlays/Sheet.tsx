@@ -4,6 +4,7 @@ import {
   Suspense,
   type ComponentType,
   type PropsWithChildren,
+  type ReactElement,
 } from 'react';
 import {useWidthClass} from '../../hooks/useWidthClass';
 import {IconButton} from '../controls/IconButton';
@@ -39,7 +40,7 @@ export const Sheet = ({
   onClose,
   locked,
   children,
-}: SheetProps) => {
+}: SheetProps): ReactElement | null => {
   const Panel: ComponentType<PanelProps> =
     useWidthClass() === 'phone' ? PhonePanel : CenteredPanel;
   if (!visible) {

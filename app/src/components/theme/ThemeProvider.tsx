@@ -1,11 +1,16 @@
 import {StyledProvider} from '@gluestack-style/react';
-import {useEffect, useState, type PropsWithChildren} from 'react';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {gluestackConfig} from '../../constants/gluestack';
 import {ReducedMotionContext} from '../../hooks/useReducedMotion';
 
 /** Wraps the whole app once. */
-export const ThemeProvider = ({children}: PropsWithChildren) => {
+export const ThemeProvider = ({children}: PropsWithChildren): ReactElement => {
   const [reducedMotion, setReducedMotion] = useState(false);
 
   useEffect(() => {
