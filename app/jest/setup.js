@@ -16,12 +16,11 @@ jest.mock('@shopify/flash-list', () => ({
   FlashList: require('react-native').FlatList,
 }));
 
-// The bottom sheet draws a dozen of these harmless warnings each time it opens.
+// The bottom sheet gives these harmless warnings each time it opens.
+const sheetNoise = /Dependencies should only be used|scrollable node handle/;
 const {warn} = console;
 console.warn = (message, ...rest) => {
-  if (
-    !String(message).includes('Dependencies should only be used on the web')
-  ) {
+  if (!sheetNoise.test(String(message))) {
     warn(message, ...rest);
   }
 };
