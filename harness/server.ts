@@ -34,7 +34,7 @@ export interface ServerProcess {
   dispose(): Promise<void>;
 }
 
-const readyLine = /Live Requests is running at http:\/\/\S+:(\d+)\s/;
+export const readyLine = /Live Requests is running at http:\/\/\S+:(\d+)\s/;
 
 /** Starts the built server as a process of its own, on a free loopback port. */
 export async function startServer(
