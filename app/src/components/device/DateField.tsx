@@ -11,7 +11,7 @@ import {Text} from '../display/Text';
 import type {DateFieldProps} from './types';
 import {useDateBoxStyles} from './useDateBoxStyles';
 
-const MODES = {
+const BY_MODE = {
   date: {
     stored: 'YYYY-MM-DD',
     shown: 'D MMMM YYYY',
@@ -43,7 +43,7 @@ export const DateField = ({
   const box = useDateBoxStyles();
   // Fixed on opening, so that a re-render cannot move the wheels.
   const [start, setStart] = useState<Date | null>(null);
-  const {stored, shown, unit, prompt} = MODES[mode];
+  const {stored, shown, unit, prompt} = BY_MODE[mode];
   const text = value ? moment(value).format(shown) : prompt;
   const earliest = min ? moment(min) : undefined;
   const latest = max ? moment(max).endOf(unit) : undefined;

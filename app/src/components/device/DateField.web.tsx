@@ -8,7 +8,7 @@ import type {DateFieldProps} from './types';
 import {useDateBoxStyles} from './useDateBoxStyles';
 
 // Without a maximum, browsers wait for a six-digit year.
-const MODES = {
+const BY_MODE = {
   date: {type: 'date', last: '9999-12-31'},
   datetime: {type: 'datetime-local', last: '9999-12-31T23:59'},
 } as const;
@@ -21,7 +21,7 @@ export const DateField = ({
   onChange,
   mode = 'date',
   min,
-  max = MODES[mode].last,
+  max = BY_MODE[mode].last,
   onBlur,
   testID,
 }: DateFieldProps) => {
@@ -37,7 +37,7 @@ export const DateField = ({
           Boolean(error) && box.invalid,
         ]}>
         <input
-          type={MODES[mode].type}
+          type={BY_MODE[mode].type}
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-description={error ?? hint}
@@ -71,5 +71,5 @@ const inputStyle: CSSProperties = {
   outline: 0,
   appearance: 'none',
   background: 'none',
-  font: `${typography.body.fontSize}px system-ui, sans-serif`,
+  font: `${typography.body.fontSize}px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
 };

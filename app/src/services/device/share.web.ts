@@ -63,7 +63,8 @@ export const printPoster = async ({view}: Poster): Promise<void> => {
   page.id = 'poster';
   style.textContent = PRINT_STYLE;
   page.append(style, view.cloneNode(true));
-  document.body.append(page);
+  // First in the page, so that the copy's SVG ids win over the hidden original's.
+  document.body.prepend(page);
   window.addEventListener('afterprint', () => page.remove(), {once: true});
   window.print();
 };
