@@ -41,7 +41,9 @@ export async function startServer(
   options: ServerOptions = {},
 ): Promise<ServerProcess> {
   if (!options.command) await buildServer();
-  const command = options.command ?? serverBundle;
+  const [program, ...entry]: [string, ...string[]] = options.command
+    ? [options.command]
+    : [process.execPath, serverBundle];
   const folder = await mkdtemp(join(tmpdir(), 'live-requests-'));
   const env = {
     // Nothing else is inherited: a DATABASE_URL in the shell may be a real one.
@@ -53,8 +55,8 @@ export async function startServer(
   };
   const start = (): Promise<Daemon> =>
     startDaemon(
-      process.execPath,
-      [command, 'serve', ...(options.args ?? [])],
+      program,
+      [...entry, 'serve', ...(options.args ?? [])],
       readyLine,
       {env},
     );
@@ -75,7 +77,7 @@ export async function startServer(
     },
     output: () => daemon.output(),
     cli: (...args) =>
-      run(process.execPath, [command, ...args], {env: {...unset, ...env}}),
+      run(program, [...entry, ...args], {env: {...unset, ...env}}),
     stop,
     async crash() {
       await daemon.end('SIGKILL');

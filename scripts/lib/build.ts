@@ -101,7 +101,6 @@ async function bundleServer(): Promise<void> {
     // Bundled CommonJS packages still call require for Node's own modules.
     banner: {
       js: [
-        '#!/usr/bin/env node',
         "import {createRequire as createBundleRequire} from 'node:module';",
         'const require = createBundleRequire(import.meta.url);',
       ].join('\n'),
