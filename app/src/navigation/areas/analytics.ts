@@ -1,0 +1,7 @@
+import type {Area} from '../types';
+
+export type AnalyticsParams = {Dashboard: {venueId: string}};
+
+export const analyticsArea: Area<AnalyticsParams> = {
+  screens: {},
+};

@@ -1,0 +1,7 @@
+import type {Area} from '../types';
+
+export type ChatParams = {Moderate: undefined};
+
+export const chatArea: Area<ChatParams> = {
+  screens: {},
+};

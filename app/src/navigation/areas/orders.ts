@@ -1,0 +1,7 @@
+import type {Area} from '../types';
+
+export type OrdersParams = Record<never, never>;
+
+export const ordersArea: Area<OrdersParams> = {
+  screens: {},
+};

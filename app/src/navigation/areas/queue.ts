@@ -1,0 +1,7 @@
+import type {Area} from '../types';
+
+export type QueueParams = Record<never, never>;
+
+export const queueArea: Area<QueueParams> = {
+  screens: {},
+};

@@ -1,0 +1,7 @@
+import type {Area} from '../types';
+
+export type ShoutoutsParams = Record<never, never>;
+
+export const shoutoutsArea: Area<ShoutoutsParams> = {
+  screens: {},
+};

@@ -1,0 +1,7 @@
+import type {Area} from '../types';
+
+export type TvParams = {Tv: {venueId?: string} | undefined};
+
+export const tvArea: Area<TvParams> = {
+  screens: {},
+};

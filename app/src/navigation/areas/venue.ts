@@ -1,0 +1,10 @@
+import type {Area} from '../types';
+
+export type VenueParams = {
+  OpenVenue: undefined;
+  ManageVenue: {venueId: string};
+};
+
+export const venueArea: Area<VenueParams> = {
+  screens: {},
+};
