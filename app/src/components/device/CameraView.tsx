@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Camera, CameraType} from 'react-native-camera-kit';
 import {requestPermission} from '../../services/device/permissions';
@@ -11,7 +11,7 @@ export const CameraView = ({
   onCode,
   onTorchFound,
   onRefused,
-}: CameraViewProps) => {
+}: CameraViewProps): ReactNode => {
   const [granted, setGranted] = useState(false);
   const onAnswer = useEffectEvent((state: PermissionState) => {
     if (state === 'granted') {

@@ -4,6 +4,7 @@ import {
   useRef,
   useState,
   type CSSProperties,
+  type ReactNode,
 } from 'react';
 import type {CameraViewProps} from './types';
 
@@ -60,7 +61,7 @@ export const CameraView = ({
   onCode,
   onTorchFound,
   onRefused,
-}: CameraViewProps) => {
+}: CameraViewProps): ReactNode => {
   const video = useRef<HTMLVideoElement>(null);
   const [torch, setTorch] = useState<MediaStreamTrack>();
 

@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import moment from 'moment';
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
 import DatePicker from 'react-native-date-picker';
 import {sizes} from '../../constants/metrics';
@@ -38,7 +38,7 @@ export const DateField = ({
   openAt,
   onBlur,
   testID,
-}: DateFieldProps) => {
+}: DateFieldProps): ReactNode => {
   const {colors, scheme} = useTheme();
   const box = useDateBoxStyles();
   // Fixed on opening, so that a re-render cannot move the wheels.

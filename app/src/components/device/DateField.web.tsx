@@ -1,4 +1,4 @@
-import {useState, type CSSProperties} from 'react';
+import {useState, type CSSProperties, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {sizes} from '../../constants/metrics';
 import {typography} from '../../constants/typography';
@@ -24,7 +24,7 @@ export const DateField = ({
   max = BY_MODE[mode].last,
   onBlur,
   testID,
-}: DateFieldProps) => {
+}: DateFieldProps): ReactNode => {
   const {colors, scheme} = useTheme();
   const box = useDateBoxStyles();
   const [focused, setFocused] = useState(false);

@@ -1,6 +1,6 @@
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import {useRef, useState} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {space} from '../../constants/metrics';
@@ -24,7 +24,11 @@ type Props = {
 };
 
 /** Fills its parent, and asks for the camera when first active. */
-export const QrScanner = ({active = true, onScan, onUnavailable}: Props) => {
+export const QrScanner = ({
+  active = true,
+  onScan,
+  onUnavailable,
+}: Props): ReactNode => {
   const [hasTorch, setHasTorch] = useState(false);
   const [torchOn, setTorchOn] = useState(false);
   const lastSeen = useRef({text: '', at: 0});
