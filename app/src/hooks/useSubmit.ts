@@ -38,5 +38,5 @@ export const useSubmit = <Values extends FieldValues, Result>(
     onError: (error, values) =>
       onError?.(error, values) || showBesideFields(error),
   });
-  return {...state, submit: () => void form.handleSubmit(send)()};
+  return {...state, submit: () => form.handleSubmit(send)()};
 };

@@ -36,4 +36,4 @@ export type AppThunk<Result = void> = ThunkAction<
   UnknownAction
 >;
 
-export const createStore: () => AppStore = build;
+export const createStore = (): AppStore => build();

@@ -44,6 +44,8 @@ const start = async (
   ui: ReactElement,
   {answers, signedIn = true, relaunch}: Options,
 ): Promise<Rendered> => {
+  // The cache and the socket update screens in their own time, outside any `act`.
+  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
   FakeSocket.install();
   setCredentials(null);
   const server = serveCanned(answers);

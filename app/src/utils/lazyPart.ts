@@ -8,5 +8,5 @@ export const lazyPart = <Props extends object>(
 ): LazyPart<Props> =>
   Object.assign(
     lazy(async () => ({default: await load()})),
-    {preload: () => void load().catch(() => undefined)},
+    {preload: () => load().catch(() => undefined)},
   );

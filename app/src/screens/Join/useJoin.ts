@@ -23,7 +23,7 @@ export const useJoin = (
   const [lastCode, setLastCode] = useState('');
   const {send, ...state} = useSend((code: string) => joinEvent(code), {
     onSuccess: ({event}) => onJoined(event.id),
-    onError: ({reason}) => void (reason in WORDING && onRefused()),
+    onError: ({reason}) => (reason in WORDING ? onRefused() : undefined),
   });
   const {error} = state;
   return {
@@ -35,6 +35,6 @@ export const useJoin = (
       setLastCode(code);
       void send(code);
     },
-    retry: () => void send(lastCode),
+    retry: () => send(lastCode),
   };
 };
