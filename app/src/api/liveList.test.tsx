@@ -94,18 +94,16 @@ test('catches up after a reconnect', async () => {
   const {server} = await show();
   server.answers[ROUTE] = {version: 9, ids: ['zed']};
   FakeSocket.latest.drop();
-  expect(await screen.findByText('[zed]', {}, {timeout: 10_000})).toBeTruthy();
+  expect(await screen.findByText('[zed]')).toBeTruthy();
 });
 
 test('is shown offline after a relaunch, without what was removed', async () => {
   const {emit} = await show();
   await emit('shoutout:removed', removal('bob', 2));
-  await waitFor(
-    async () =>
-      expect(await AsyncStorage.getItem('persist:live-requests')).toMatch(
-        /ann\W+cy/,
-      ),
-    {timeout: 10_000},
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('persist:live-requests')).toMatch(
+      /ann\W+cy/,
+    ),
   );
   screen.unmount();
 

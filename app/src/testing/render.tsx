@@ -2,7 +2,7 @@ import type {ServerFrames} from '@live-requests/domain/live/frames';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {getStateFromPath, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {act, render, waitFor} from '@testing-library/react-native';
+import {act, configure, render, waitFor} from '@testing-library/react-native';
 import type {ReactElement} from 'react';
 import {accountApi} from '../api/account';
 import {api} from '../api/base';
@@ -32,6 +32,9 @@ export interface Rendered {
     data: ServerFrames[Type],
   ): Promise<void>;
 }
+
+// A lazy screen is compiled while a test waits for it.
+configure({asyncUtilTimeout: 30_000});
 
 const stores: AppStore[] = [];
 
