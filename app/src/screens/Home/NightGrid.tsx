@@ -9,6 +9,7 @@ import {NightCard} from './NightCard';
 type Props = {events: readonly VenueEvent[]};
 
 const CARD_COLUMNS = {phone: 1, foldable: 2, tablet: 2};
+const FULL_WIDTH = {phone: 1, foldable: 1, tablet: 1};
 const PAGE = 6;
 
 /** A joined event opens its hub, and any other its venue's page: a listing never admits anyone. */
@@ -27,7 +28,7 @@ export const NightGrid = ({events}: Props): ReactElement => {
   );
   return (
     <>
-      <TileGrid columns={CARD_COLUMNS}>
+      <TileGrid columns={events.length > 1 ? CARD_COLUMNS : FULL_WIDTH}>
         {events.slice(0, shown).map(event => (
           <NightCard key={event.id} event={event} onPress={open} />
         ))}

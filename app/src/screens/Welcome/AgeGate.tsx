@@ -71,7 +71,7 @@ export const AgeGate = ({
       }>
       <DateField
         label="Date of birth"
-        hint={`You must be ${MINIMUM_AGE} or older. We check it and don't keep it.`}
+        hint={`For ages ${MINIMUM_AGE} and over. Checked, never kept.`}
         value={birthDate}
         error={error}
         min={EARLIEST}
