@@ -11,6 +11,7 @@ const NUMBER_WORDS = new Map(
     wordsOf(list).map((word, digit) => [word, String(digit)] as const),
   ),
 );
+NUMBER_WORDS.set('hundred', '00');
 const REPEATS: Record<string, number> = {double: 2, triple: 3, treble: 3};
 const NUMBER_WORD = oneOf([...NUMBER_WORDS.keys()].join(' '));
 const LONG_NUMBER_WORD = `(?!oh?(?!ne|cho))${NUMBER_WORD}`;
@@ -37,6 +38,8 @@ const NOT_A_PHONE = new RegExp(
     '[1-9]\\d{0,2}(?:[.,]\\d{3}){0,3}[.,]000',
     '(?<=[$£€¥₹] ?)[1-9]\\d{0,8}(?:[.,]\\d\\d)?',
     '\\d{1,12}/10{1,2}',
+    '\\d\\.\\d{3,8}',
+    '[1-9](?:00|15|30|45)-[012]\\d(?:00|15|30|45)',
   ].join('|')})(?![.,/-]?\\d)`,
   'g',
 );
@@ -44,12 +47,14 @@ const CALL_CUE = new RegExp(
   `\\b${oneOf('call ring te?xt whats?app phone tel cell mobile dial sms hmu digits llama(?:me)? appelle my.n(?:umber|um|o)')}\\b[^\\d]{0,14}$`,
 );
 const LIST_CUE = new RegExp(
-  `\\b${oneOf('table booth room seat locker ticket order booking ref reference receipt score bpm flight lottery raffle bus route')}s?\\b[^\\d]{0,12}$`,
+  `\\b${oneOf('table booth room seat locker ticket order booking ref reference receipt score bpm flight lottery raffle bus route age')}s?\\b[^\\d]{0,12}$`,
 );
 const COMPACT_DATE = new RegExp(
   `^(?:[0-3]\\d[0-3]\\d${YEAR}|${YEAR}[01]\\d[0-3]\\d)$`,
 );
 const YEAR_OR_TIME = new RegExp(`^(?:${YEAR}|(?:[01]\\d|2[0-4])[0-5][05])$`);
+
+const TEMPO = /^1\d\d$/;
 
 interface NumberRun extends Span {
   groups: string[];
@@ -94,9 +99,21 @@ function isOrdinary(groups: readonly string[], digits: string): boolean {
     new Set(digits).size <= 2 ||
     COMPACT_DATE.test(digits) ||
     isCounting(groups) ||
+    '123456789'.includes(digits) ||
+    groups.every(group => TEMPO.test(group)) ||
     groups.every(group => YEAR_OR_TIME.test(group)) ||
     groups.every(group => /^[1-9]\d?[05]?0+$/.test(group))
   );
+}
+
+function isListOrDate(groups: readonly string[], shape: string): boolean {
+  if (groups.some(group => group.length > 2)) {
+    const yearsOrTimes = groups.filter(group => YEAR_OR_TIME.test(group));
+    return yearsOrTimes.join('').length * 2 + 2 >= groups.join('').length;
+  }
+  // Five pairs is how several countries write a number; a list usually rises.
+  const rises = groups.every((group, at) => group >= (groups[at - 1] ?? ''));
+  return rises || shape !== '2-2-2-2-2';
 }
 
 function isPhone(text: string, {start, end, groups}: NumberRun): boolean {
@@ -129,14 +146,13 @@ function isPhone(text: string, {start, end, groups}: NumberRun): boolean {
   if (groups.every(group => group.length === 1)) {
     return true;
   }
-  const isList =
-    text.slice(start, end).includes(', ') ||
-    groups.every(group => group.length <= 2);
-  const years = groups.filter(group => YEAR_OR_TIME.test(group)).length;
+  if (groups.some(group => group.length >= 7) || /^(?:3-4|4-4)$/.test(shape)) {
+    return true;
+  }
   return (
-    groups.some(group => group.length >= 7) ||
-    /^(?:3-4|4-4)$/.test(shape) ||
-    (digits.length >= 9 && !isList && years * 4 < digits.length / 2 - 1)
+    digits.length >= 9 &&
+    !text.slice(start, end).includes(', ') &&
+    !isListOrDate(groups, shape)
   );
 }
 

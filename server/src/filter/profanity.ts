@@ -10,7 +10,7 @@ import {insideAny, oneOf, spansOf, type Span} from './span';
 import {squeeze, stemsIn, type Stem} from './stems';
 import type {Reading} from './tokens';
 
-const HEAD = new RegExp(`^${oneOf(squeeze(COMPOUND_HEADS))}{0,2}$`);
+const HEAD = new RegExp(`^${oneOf(squeeze(COMPOUND_HEADS))}{0,3}$`);
 const ENDING = oneOf(squeeze(ENDINGS));
 // The leading dot is the stem's last letter, kept so that repeats of it collapse.
 const TAIL = new RegExp(

@@ -4,12 +4,13 @@ import {
   LETTER_FOR,
   ONLY_LETTERS,
   spell,
-  tokenReadings,
+  standInReadings,
   tokensOf,
   type Reading,
 } from './tokens';
 
-const CHUNK_WITH_HOLE = /(?<!\S)(?=\S{0,30}[a-z$5][^a-z\s'])\S{3,32}(?!\S)/g;
+const CHUNK_WITH_HOLE =
+  /(?<!\S)(?=\S{0,30}(?:[a-z][^a-z\s']\S|[a-z][*#]|[$5][a-z]*\*))\S{3,32}(?!\S)/g;
 const CHUNK_EDGES = /^[^a-z$5@]+|[.,!?:;)"'\u0080-\uffff]+$/g;
 const LONGEST_GAP = 4;
 
@@ -122,18 +123,17 @@ function filledIn(match: RegExpExecArray): Reading[] {
     match[0].replace(/^\*+(.*?)\*+$/, '$1').replace(CHUNK_EDGES, ''),
   );
   const found: Reading[] = [];
-  if (signs.every(sign => sign >= 'a' && sign <= 'z')) {
-    return found;
-  }
   signs.forEach((sign, from) => {
     const letter = LETTER_FOR.get(sign) ?? sign;
-    for (const stem of OFTEN_DISGUISED) {
+    for (const stem of DISGUISED_STARTS.has(letter) ? OFTEN_DISGUISED : []) {
       if (stem[0] === letter && fitsAt(signs, stem, from)) {
         const word = signs
           .toSpliced(from, stem.length, stem)
           .join('')
           .replaceAll('*', '');
-        found.push({...spanOf(match), word: spell(word), isGuess: true});
+        // A lone star inside a word is deliberate; a dot or a dash may be punctuation.
+        const isGuess = !/^[a-z]+\*[a-z]+$/.test(match[0]);
+        found.push({...spanOf(match), word: spell(word), isGuess});
       }
     }
   });
@@ -142,23 +142,25 @@ function filledIn(match: RegExpExecArray): Reading[] {
 
 /** A letter typed three times or more may stand for one, or for a double. */
 function unstretched(reading: Reading): Reading[] {
-  if (!/(.)\1\1/.test(reading.word)) {
-    return [reading];
-  }
   const single = reading.word.replace(/(.)\1{2,}/g, '$1');
   const vowelsSingle = reading.word.replace(/([aeiou])\1+/g, '$1');
-  return [reading.word, single, vowelsSingle].map(word => ({...reading, word}));
+  return [single, vowelsSingle].map(word => ({...reading, word}));
 }
 
 /** Every word that folded text shows or hides. */
 export function readingsOf(text: string): Reading[] {
   const tokens = tokensOf(text);
-  return [
-    ...tokens.flatMap(tokenReadings),
-    ...spelledOut(text, tokens),
-    ...splitWords(tokens),
-    ...matchesOf(text, CHUNK_WITH_HOLE).flatMap(filledIn),
-  ]
-    .filter(reading => reading.word.length > 1)
-    .flatMap(unstretched);
+  const isPlain = ({word}: Reading): boolean => ONLY_LETTERS.test(word);
+  const readings = tokens
+    .filter(isPlain)
+    .concat(
+      tokens.filter(token => !isPlain(token)).flatMap(standInReadings),
+      spelledOut(text, tokens),
+      splitWords(tokens),
+      matchesOf(text, CHUNK_WITH_HOLE).flatMap(filledIn),
+    )
+    .filter(({word}) => word.length > 1);
+  return readings.concat(
+    readings.filter(({word}) => /(.)\1\1/.test(word)).flatMap(unstretched),
+  );
 }

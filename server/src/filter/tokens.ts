@@ -54,10 +54,8 @@ export function tokensOf(text: string): Reading[] {
   });
 }
 
-export function tokenReadings(token: Reading): Reading[] {
-  if (ONLY_LETTERS.test(token.word)) {
-    return [token];
-  }
+/** A token with digits or signs in it: they may be letters ("sh1t"), or part it ("shit4ever"). */
+export function standInReadings(token: Reading): Reading[] {
   const runs = matchesOf(token.word, LETTER_RUN).map(({0: word, index}) => ({
     start: token.start + index,
     end: token.start + index + word.length,
@@ -68,6 +66,7 @@ export function tokenReadings(token: Reading): Reading[] {
   }
   const spellings = new Set([
     spell(token.word),
+    spell(token.word.replace(/(?<!\d)\d+$/, '')),
     spell(token.word.replace(/[1|]/g, 'l')),
     spell(token.word.replace(/^[(<¡@]/, '')),
   ]);
