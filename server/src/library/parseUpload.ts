@@ -26,7 +26,7 @@ function startParser(fileName: string): Worker {
     stdin: true,
     workerData: fileName,
     // Without a ceiling V8 lets garbage pile up to several times the live data.
-    resourceLimits: {maxOldGenerationSizeMb: 320, maxYoungGenerationSizeMb: 8},
+    resourceLimits: {maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 8},
   };
   if (!import.meta.url.endsWith('.ts')) {
     return new Worker(
@@ -63,7 +63,18 @@ function feed(upload: Readable, parser: Worker): Promise<ParserReply> {
       clearTimeout(stalled);
       upload.off('data', count).unpipe();
     };
-    parser.once('message', resolve).on('error', reject);
+    parser
+      .once('message', resolve)
+      .on('error', (error: NodeJS.ErrnoException) =>
+        reject(
+          error.code === 'ERR_WORKER_OUT_OF_MEMORY'
+            ? new LibraryFileError(
+                'That file holds more text than can be read at once. Export a playlist or crate instead.',
+                'too_large',
+              )
+            : error,
+        ),
+      );
     upload.on('data', count).on('error', cutShort).pipe(parser.stdin!);
     if (upload.destroyed) {
       cutShort();
