@@ -41,6 +41,8 @@ export const persistence = {
   whitelist: [api.reducerPath],
   // A busy queue changes many times a second, and saving it blocks the screen.
   throttle: 1000,
+  // The default gives up on a slow read, and then saves over what was there.
+  timeout: 0,
   transforms: [
     createTransform(savedPart, null, {whitelist: [api.reducerPath]}),
   ],

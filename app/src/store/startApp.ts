@@ -21,6 +21,7 @@ export const startApp = (store: AppStore): (() => void) => {
   return () => {
     stopWatching();
     disconnect();
+    void persistor.flush();
     persistor.pause();
   };
 };
