@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {Chip} from '../../components/controls/Chip';
 import {Card} from '../../components/display/Card';
 import {SectionTitle} from '../../components/display/SectionTitle';
@@ -7,7 +7,7 @@ import {Row} from '../../components/layout/Row';
 import {Stack} from '../../components/layout/Stack';
 import {exportSteps} from './wording';
 
-export const ExportGuide = () => {
+export const ExportGuide = (): ReactElement => {
   const [chosen, setChosen] = useState<(typeof exportSteps)[number]>(
     exportSteps[0],
   );

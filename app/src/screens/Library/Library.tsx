@@ -1,4 +1,5 @@
 import FileUp from 'lucide-react-native/icons/file-up';
+import type {ReactElement} from 'react';
 import {useLibraryQuery} from '../../api/library';
 import {Button} from '../../components/controls/Button';
 import {QueryState} from '../../components/data/QueryState';
@@ -17,7 +18,7 @@ import {SkippedTracks} from './SkippedTracks';
 import {UploadProgress} from './UploadProgress';
 import {useLibraryImport} from './useLibraryImport';
 
-export const Library = ({route}: ScreenProps<'Library'>) => {
+export const Library = ({route}: ScreenProps<'Library'>): ReactElement => {
   const {venueId} = route.params;
   const goBack = useGoBack();
   const query = useLibraryQuery(venueId);

@@ -1,7 +1,7 @@
 import type {Library} from '@live-requests/domain/library/types';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Trash from 'lucide-react-native/icons/trash-2';
-import {useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useRemoveLibraryMutation} from '../../api/library';
 import {IconButton} from '../../components/controls/IconButton';
 import {Card} from '../../components/display/Card';
@@ -18,7 +18,7 @@ import {songCount} from './wording';
 
 type Props = {venueId: string; library: Library};
 
-export const LibraryCard = ({venueId, library}: Props) => {
+export const LibraryCard = ({venueId, library}: Props): ReactElement => {
   const now = useServerNow();
   const [confirming, setConfirming] = useState(false);
   const [removeLibrary] = useRemoveLibraryMutation();

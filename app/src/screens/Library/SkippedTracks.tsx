@@ -1,4 +1,5 @@
 import type {ImportSummary} from '@live-requests/domain/library/types';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Captioned} from '../../components/display/Captioned';
 import {RowGroup} from '../../components/display/RowGroup';
@@ -11,7 +12,9 @@ import {formatCount, skipWording} from './wording';
 
 type Props = {summary: ImportSummary};
 
-export const SkippedTracks = ({summary: {skipped, skips}}: Props) =>
+export const SkippedTracks = ({
+  summary: {skipped, skips},
+}: Props): ReactElement | null =>
   skipped === 0 ? null : (
     <RowGroup title={`${formatCount(skipped)} skipped`}>
       {skips.map(({reason, count, examples}) => (

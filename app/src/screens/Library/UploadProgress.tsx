@@ -1,3 +1,4 @@
+import type {ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
 import {Captioned} from '../../components/display/Captioned';
 import {ProgressBar} from '../../components/feedback/ProgressBar';
@@ -8,7 +9,9 @@ import type {Upload} from './useLibraryImport';
 
 type Props = {upload: Upload};
 
-export const UploadProgress = ({upload: {fileName, sent, cancel}}: Props) => {
+export const UploadProgress = ({
+  upload: {fileName, sent, cancel},
+}: Props): ReactElement => {
   useKeepAwake();
   const isSent = sent >= 1;
   return (
