@@ -1,0 +1,156 @@
+import {formatMoney} from '@live-requests/domain/money';
+import type {BoothRequest} from '@live-requests/domain/queue/schemas';
+import Pin from 'lucide-react-native/icons/pin';
+import Play from 'lucide-react-native/icons/play';
+import Zap from 'lucide-react-native/icons/zap';
+import {memo, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/controls/Button';
+import {IconButton} from '../../components/controls/IconButton';
+import {Card} from '../../components/display/Card';
+import {StatusChip} from '../../components/display/StatusChip';
+import {Text} from '../../components/display/Text';
+import {Row} from '../../components/layout/Row';
+import {Stack} from '../../components/layout/Stack';
+import {UndoBar} from './UndoBar';
+import type {Moves, Progress} from './useMoves';
+
+const NOTES_SHOWN = 3;
+
+type Props = Pick<Moves, 'move' | 'undo'> & {
+  request: BoothRequest;
+  rank: number | null;
+  waited: string;
+  currency: string;
+  progress?: Progress;
+  offline: boolean;
+  wide: boolean;
+  onReject: (request: BoothRequest) => void;
+};
+
+const factsOf = (request: BoothRequest, waited: string): string =>
+  [
+    request.walkUp && 'Walk-up',
+    request.supporters > 1 && `${request.supporters} want it`,
+    `Waiting ${waited}`,
+    request.bpm && `${Math.round(request.bpm)} BPM`,
+    request.musicalKey,
+    request.inLibrary && 'In your library',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+export const BoothRow = memo(
+  ({
+    request,
+    rank,
+    waited,
+    currency,
+    progress,
+    offline,
+    wide,
+    move,
+    undo,
+    onReject,
+  }: Props): ReactElement => {
+    const {id: requestId, title, artist, boostCents, notes, upNext} = request;
+    const disabled = offline || rank === null || progress === 'sending';
+    const Layout = wide ? Row : Stack;
+    return (
+      <Card testID="booth-row" variant={upNext ? 'highlight' : 'plain'}>
+        <Layout gap="md">
+          <Row grow={wide} align="flex-start" gap="md">
+            <Text
+              variant="figure"
+              tone={rank === null ? 'muted' : 'brand'}
+              style={styles.rank}>
+              {rank ?? '–'}
+            </Text>
+            <Stack grow gap="xxs">
+              <Text
+                variant="heading"
+                tone={rank === null ? 'muted' : 'heading'}>
+                {title}
+              </Text>
+              <Text>{artist}</Text>
+              <Text variant="small" tone="muted">
+                {factsOf(request, waited)}
+              </Text>
+              {notes.slice(0, NOTES_SHOWN).map(({from, text}, index) => (
+                <Text key={index} variant="small" tone="info">
+                  {from ? `${from}: ` : ''}“{text}”
+                </Text>
+              ))}
+              {notes.length > NOTES_SHOWN && (
+                <Text variant="small" tone="muted">
+                  and {notes.length - NOTES_SHOWN} more
+                </Text>
+              )}
+            </Stack>
+            <Stack gap="xs" align="flex-end">
+              {boostCents > 0 && (
+                <StatusChip
+                  tone="success"
+                  icon={Zap}
+                  label={formatMoney(boostCents, currency)}
+                />
+              )}
+              {upNext && <StatusChip tone="brand" label="Up next" />}
+            </Stack>
+          </Row>
+          <Stack style={wide && styles.actions}>
+            {progress === 'skip' || progress === 'reject' ? (
+              <UndoBar
+                action={progress}
+                title={title}
+                onUndo={() => undo(requestId)}
+              />
+            ) : (
+              <Row gap="xs">
+                <Button
+                  compact
+                  grow
+                  icon={wide ? Play : undefined}
+                  label="Play"
+                  spokenLabel={`Play ${title}`}
+                  disabled={disabled}
+                  onPress={() => move({requestId, action: 'play'})}
+                />
+                <Button
+                  compact
+                  variant="quiet"
+                  label="Skip"
+                  spokenLabel={`Skip ${title}`}
+                  disabled={disabled}
+                  onPress={() => move({requestId, action: 'skip'})}
+                />
+                <Button
+                  compact
+                  variant="quiet"
+                  label="Reject"
+                  spokenLabel={`Reject ${title}`}
+                  disabled={disabled}
+                  onPress={() => onReject(request)}
+                />
+                <IconButton
+                  icon={Pin}
+                  variant={upNext ? 'filled' : 'plain'}
+                  label={`${upNext ? 'Unmark' : 'Mark'} ${title} as up next`}
+                  disabled={disabled}
+                  onPress={() =>
+                    move({requestId, action: upNext ? 'uncue' : 'cue'})
+                  }
+                />
+              </Row>
+            )}
+          </Stack>
+        </Layout>
+      </Card>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  rank: {minWidth: 20},
+  actions: {minWidth: 330},
+});
