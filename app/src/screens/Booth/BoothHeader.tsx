@@ -1,15 +1,13 @@
 import type {VenueEvent} from '@live-requests/domain/events/schemas';
 import type {Venue} from '@live-requests/domain/venues/schemas';
-import ListMusic from 'lucide-react-native/icons/list-music';
 import type {ReactElement} from 'react';
 import {useSetIntakeMutation} from '../../api/booth';
 import {Button} from '../../components/controls/Button';
-import {IconButton} from '../../components/controls/IconButton';
 import {InnerHeader} from '../../components/layout/InnerHeader';
 import {useAction} from '../../hooks/useAction';
 import {useGoBack} from '../../hooks/useGoBack';
-import {useGoTo} from '../../hooks/useGoTo';
 import type {Slot} from './arrange';
+import {BoothMenu} from './BoothMenu';
 
 type Props = {
   venue: Venue;
@@ -27,7 +25,6 @@ export const BoothHeader = ({
   const [setIntake, {isLoading}] = useSetIntakeMutation();
   const act = useAction();
   const goBack = useGoBack();
-  const goTo = useGoTo();
   const open = event.requestsOpen;
   return (
     <InnerHeader
@@ -48,10 +45,11 @@ export const BoothHeader = ({
               act(setIntake({eventId: event.id, requestsOpen: !open}))
             }
           />
-          <IconButton
-            icon={ListMusic}
-            label="Music library"
-            onPress={() => goTo(['Library', {venueId: venue.id}])}
+          <BoothMenu
+            venue={venue}
+            event={event}
+            ranked={ranked}
+            offline={offline}
           />
         </>
       }

@@ -3,7 +3,7 @@ import type {Venue} from '@live-requests/domain/venues/schemas';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useMemo, useState, type ReactElement} from 'react';
-import {useBoothQueue} from '../../api/booth';
+import {useBoothQueue} from '../../api/queue';
 import {IconButton} from '../../components/controls/IconButton';
 import {SearchBar} from '../../components/controls/SearchBar';
 import {Tabs} from '../../components/controls/Tabs';

@@ -1,6 +1,7 @@
 import {byAge, inQueueOrder} from '@live-requests/domain/queue/priority';
 import type {BoothRequest} from '@live-requests/domain/queue/schemas';
 import {foldText} from '@live-requests/domain/queue/songKeyFold';
+import {MINUTE} from '@live-requests/domain/time';
 
 export type QueueView = 'priority' | 'wanted' | 'waiting';
 
@@ -58,3 +59,17 @@ export const keepPositions = (
   });
   return [...kept, ...unplaced.values()];
 };
+
+export const STALE_MINUTES = 30;
+
+/** A paid or promised song is never cleared in bulk. */
+export const staleIds = (ranked: readonly Slot[], now: number): string[] =>
+  ranked
+    .map(({request}) => request)
+    .filter(
+      ({boostCents, upNext, createdAt}) =>
+        boostCents === 0 &&
+        !upNext &&
+        now - Date.parse(createdAt) > STALE_MINUTES * MINUTE,
+    )
+    .map(({id}) => id);
