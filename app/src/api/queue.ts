@@ -43,9 +43,14 @@ interface Lifecycle {
   queryFulfilled: Promise<{data: MyAnswer}>;
 }
 
-const keepAnswer = (_: unknown, {dispatch, queryFulfilled}: Lifecycle): void =>
-  void queryFulfilled.then(
-    ({data}) => dispatch(keepMine(data.request)),
+const keepAnswer = (
+  _: unknown,
+  {dispatch, queryFulfilled}: Lifecycle,
+): Promise<void> =>
+  queryFulfilled.then(
+    ({data}) => {
+      dispatch(keepMine(data.request));
+    },
     // The screen that sent it shows the failure.
     () => undefined,
   );
