@@ -4,6 +4,7 @@ import * as venues from './002-venues';
 import * as events from './003-events';
 import * as payments from './004-payments';
 import * as queue from './005-queue';
+import * as library from './006-library';
 
 /** A released migration never changes: add the next number. */
 export const migrations: Migrations = {
@@ -12,4 +13,5 @@ export const migrations: Migrations = {
   '003-events': events,
   '004-payments': payments,
   '005-queue': queue,
+  '006-library': library,
 };
