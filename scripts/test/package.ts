@@ -76,7 +76,10 @@ async function expectWholeProduct(modules: string): Promise<void> {
     await expectQueue(night);
     await expectLibraryImport(night);
     await server.cli('moderator', 'add', night.manager.email);
-    await night.manager.get('/moderation/reports');
+    const {user} = await night.manager.get<{user: {platformRole: string}}>(
+      '/me',
+    );
+    assert.equal(user.platformRole, 'moderator');
     assert.equal(await server.stop(), 0);
   } finally {
     await server.dispose();

@@ -40,12 +40,10 @@ const countWrongGuess = (services: Services, key: string): Promise<void> =>
       .insertInto('wrong_guesses')
       .values({key, count: 1, expiresAt: now + LOCKOUT})
       .onConflict(row =>
-        row
-          .column('key')
-          .doUpdateSet(eb => ({
-            count: eb('wrong_guesses.count', '+', 1),
-            expiresAt: now + LOCKOUT,
-          })),
+        row.column('key').doUpdateSet(eb => ({
+          count: eb('wrong_guesses.count', '+', 1),
+          expiresAt: now + LOCKOUT,
+        })),
       )
       .returning('count')
       .executeTakeFirstOrThrow();
