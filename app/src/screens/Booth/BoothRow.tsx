@@ -25,6 +25,8 @@ type Props = Pick<Moves, 'move' | 'undo'> & {
   progress?: Progress;
   offline: boolean;
   wide: boolean;
+  /** The row that keyboard shortcuts act on. */
+  chosen: boolean;
   onReject: (request: BoothRequest) => void;
 };
 
@@ -49,6 +51,7 @@ export const BoothRow = memo(
     progress,
     offline,
     wide,
+    chosen,
     move,
     undo,
     onReject,
@@ -57,7 +60,7 @@ export const BoothRow = memo(
     const disabled = offline || rank === null || progress === 'sending';
     const Layout = wide ? Row : Stack;
     return (
-      <Card testID="booth-row" variant={upNext ? 'highlight' : 'plain'}>
+      <Card testID="booth-row" variant={chosen ? 'highlight' : 'plain'}>
         <Layout gap="md">
           <Row grow={wide} align="flex-start" gap="md">
             <Text
