@@ -48,7 +48,6 @@ export const RootNavigator = ({initialState}: Props): ReactElement => {
   const navigation = useNavigationContainerRef();
   const signedIn = useAppSelector(selectSignedIn);
   const leftOnPurpose = useAppSelector(({session}) => session.leftOnPurpose);
-  const isPairedTv = useAppSelector(({session}) => session.slot === 'display');
 
   // An expired session keeps its place; the next person after a sign-out starts afresh.
   useEffect(() => {
@@ -65,7 +64,7 @@ export const RootNavigator = ({initialState}: Props): ReactElement => {
       documentTitle={documentTitle}
       initialState={initialState}>
       <Stack.Navigator
-        initialRouteName={isPairedTv ? 'Tv' : 'Start'}
+        initialRouteName="Start"
         screenOptions={{headerShown: false}}>
         {routes}
       </Stack.Navigator>

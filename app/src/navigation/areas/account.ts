@@ -1,3 +1,4 @@
+import {lazyPart} from '../../utils/lazyPart';
 import type {Area} from '../types';
 
 export type AccountParams = {
@@ -7,5 +8,20 @@ export type AccountParams = {
 };
 
 export const accountArea: Area<AccountParams> = {
-  screens: {},
+  screens: {
+    Profile: {
+      path: 'profile',
+      title: 'Profile',
+      component: lazyPart(
+        async () => (await import('../../screens/Account/Profile')).Profile,
+      ),
+    },
+    Invite: {
+      path: 'invite/:token',
+      title: 'Staff invite',
+      component: lazyPart(
+        async () => (await import('../../screens/Account/Invite')).Invite,
+      ),
+    },
+  },
 };

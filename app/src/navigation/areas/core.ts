@@ -52,13 +52,6 @@ export const coreArea: Area<CoreParams> = {
           (await import('../../screens/VenuePage/VenuePage')).VenuePage,
       ),
     },
-    Console: {
-      path: 'venue/:venueId/console/:tab?',
-      title: 'Staff console',
-      component: lazyPart(
-        async () => (await import('../../screens/Console/Console')).Console,
-      ),
-    },
     NotFound: {
       path: '*',
       title: 'Page not found',
