@@ -1,5 +1,6 @@
 import {accounts} from './accounts/feature';
 import {events} from './events/feature';
+import {library} from './library/feature';
 import {payments} from './payments/feature';
 import type {Feature} from './platform/feature';
 import {status} from './platform/http/status';
@@ -13,5 +14,6 @@ export const features: readonly Feature[] = [
   venues,
   events,
   queue,
+  library,
   payments,
 ];

@@ -5,8 +5,11 @@ import {buildIndex, type NamedSong} from './search/buildIndex';
 import {searchIndex} from './search/searchIndex';
 import {indexBytes, type SongIndex} from './search/songIndex';
 
-export interface FoundSong extends NamedSong {
+export interface KeyedSong extends NamedSong {
   songKey: string;
+}
+
+export interface FoundSong extends KeyedSong {
   score: number;
 }
 

@@ -1,34 +1,22 @@
 import {LRUCache} from 'lru-cache';
 import {MAX_SUGGESTIONS} from '@live-requests/domain/library/limits';
 import type {SongSuggestion} from '@live-requests/domain/library/types';
+import type {EventRow} from '../events/tables';
 import type {Db} from '../platform/database/tables';
+import {songFacts} from '../queue/songFacts';
+import {loadVenueRow} from '../venues/queries';
 import {findInLibrary} from './lookup';
+import {markSongs} from './marks';
+import {playedSongs, queuedSongs, type SongList} from './requestedSongs';
 import {buildIndex} from './search/buildIndex';
 import {searchIndex} from './search/searchIndex';
 import type {SongIndex} from './search/songIndex';
 import {queryWords} from './search/words';
-import {searchLibraries, type FoundSong} from './searchLibraries';
-
-export type KeyedSong = Omit<FoundSong, 'score'>;
-export type SongMark = Pick<SongSuggestion, 'state' | 'requestId' | 'playedAt'>;
-
-export interface SongList {
-  /** Names the list, such as one event's queue as guests see it. */
-  id: string;
-  /** Must change whenever `load` would give other songs. */
-  version: string | number;
-  /** Only songs whose text the caller may see in full. */
-  load(): Promise<KeyedSong[]>;
-}
-
-/** What the queue knows, for one caller at one event. */
-export interface EventSongs {
-  venueId: string;
-  queued: SongList;
-  played: SongList;
-  /** By song key. A song left out is available and was never played. */
-  marks(songs: KeyedSong[]): Promise<Map<string, SongMark>>;
-}
+import {
+  searchLibraries,
+  type FoundSong,
+  type KeyedSong,
+} from './searchLibraries';
 
 interface IndexedList {
   version: SongList['version'];
@@ -37,11 +25,6 @@ interface IndexedList {
 
 /** Between similar matches, the crowd's songs lead; neither bonus outweighs a typo. */
 const BONUS = {queued: 6, played: 3};
-const UNMARKED: SongMark = {
-  state: 'available',
-  requestId: null,
-  playedAt: null,
-};
 
 const lists = new LRUCache<string, IndexedList>({max: 200});
 
@@ -68,48 +51,59 @@ async function searchList(
   );
 }
 
-/** The best matches among the libraries, the queue and what the venue has played. */
-export async function suggestSongs(
-  db: Db,
-  event: EventSongs,
-  query: string,
-): Promise<SongSuggestion[]> {
-  const words = queryWords(query);
-  if (words.length === 0) {
-    return [];
-  }
-  const found = await Promise.all([
-    searchLibraries(db, event.venueId, words, MAX_SUGGESTIONS),
-    searchList(event.queued, words, BONUS.queued),
-    searchList(event.played, words, BONUS.played),
-  ]);
-  // The first spelling is kept, so a library's wins over a guest's.
+/** Each song once, in its first spelling, so that a library's wins over a guest's. */
+function bestOf(found: FoundSong[]): FoundSong[] {
   const bySongKey = new Map<string, FoundSong>();
-  for (const song of found.flat()) {
+  for (const song of found) {
     const first = bySongKey.get(song.songKey) ?? song;
     bySongKey.set(song.songKey, {
       ...first,
       score: Math.max(first.score, song.score),
     });
   }
-  const best = [...bySongKey.values()]
+  return [...bySongKey.values()]
     .sort((a, b) => b.score - a.score)
     .slice(0, MAX_SUGGESTIONS);
+}
+
+/** The best matches among the libraries, the queue and what the venue has played. */
+export async function suggestSongs(
+  db: Db,
+  event: EventRow,
+  query: string,
+  now: number,
+): Promise<SongSuggestion[]> {
+  const words = queryWords(query);
+  if (words.length === 0) {
+    return [];
+  }
+  const venue = await loadVenueRow(db, event.venueId);
+  const owned = await searchLibraries(db, venue.id, words, MAX_SUGGESTIONS);
+  const requested = [
+    ...(await searchList(await queuedSongs(db, event.id), words, BONUS.queued)),
+    ...(await searchList(await playedSongs(db, venue.id), words, BONUS.played)),
+  ];
+  const matches = await findInLibrary(
+    db,
+    venue.id,
+    requested.map(song => song.songKey),
+  );
+  // The venue may have banned a term since a guest typed it.
+  const fitToShow = requested.filter(song => {
+    const shown = songFacts(venue, song, matches.get(song.songKey));
+    return shown.crowdTitle === song.title && shown.crowdArtist === song.artist;
+  });
+  const best = bestOf([...owned, ...fitToShow]);
   if (best.length === 0) {
     return [];
   }
-  const [marks, inLibrary] = await Promise.all([
-    event.marks(best),
-    findInLibrary(
-      db,
-      event.venueId,
-      best.map(song => song.songKey),
-    ),
-  ]);
-  return best.map(({songKey, title, artist}) => ({
-    title,
-    artist,
-    inLibrary: inLibrary.has(songKey),
-    ...(marks.get(songKey) ?? UNMARKED),
+  const markOf = await markSongs(db, {venue, eventId: event.id, now}, best);
+  return best.map(song => ({
+    title: song.title,
+    artist: song.artist,
+    inLibrary:
+      matches.has(song.songKey) ||
+      owned.some(each => each.songKey === song.songKey),
+    ...markOf(song),
   }));
 }
