@@ -51,6 +51,12 @@ for (const insecure of [false, true]) {
     await expect(rows(booth).filter({hasText: 'Titanium'})).toContainText(
       '5.00',
     );
+    // A newer request would lead if the boost counted for nothing.
+    await requestSong(ana, night.event, {
+      title: 'One More Time',
+      artist: 'Daft Punk',
+    });
+    await expectOrder(booth, ['Titanium', 'One More Time', 'Levels']);
     await expectAccessible(booth);
     await screenshot(booth, 'booth-360');
   });
@@ -150,6 +156,7 @@ test('a paused DJ adds a walk-up, plays it and exports the set list', async ({
   ).rejects.toMatchObject({reason: 'paused'});
 
   await button(booth, 'More').tap();
+  await expect(booth.getByText('Buzz for a new boost')).toBeVisible();
   await screenshot(booth, 'booth-menu-360');
   await booth.getByRole('button', {name: 'Add a walk-up request'}).tap();
   await booth.getByRole('textbox', {name: 'Title'}).fill('=1+1');

@@ -1,17 +1,14 @@
 import {formatMoney} from '@live-requests/domain/money';
 import type {BoothRequest} from '@live-requests/domain/queue/schemas';
-import Pin from 'lucide-react-native/icons/pin';
-import Play from 'lucide-react-native/icons/play';
 import Zap from 'lucide-react-native/icons/zap';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/controls/Button';
-import {IconButton} from '../../components/controls/IconButton';
 import {Card} from '../../components/display/Card';
 import {StatusChip} from '../../components/display/StatusChip';
 import {Text} from '../../components/display/Text';
 import {Row} from '../../components/layout/Row';
 import {Stack} from '../../components/layout/Stack';
+import {RowActions} from './RowActions';
 import {UndoBar} from './UndoBar';
 import type {Moves, Progress} from './useMoves';
 
@@ -30,11 +27,11 @@ type Props = Pick<Moves, 'move' | 'undo'> & {
   onReject: (request: BoothRequest) => void;
 };
 
-const factsOf = (request: BoothRequest, waited: string): string =>
+const factsOf = (request: BoothRequest, standing: string): string =>
   [
     request.walkUp && 'Walk-up',
     request.supporters > 1 && `${request.supporters} want it`,
-    `Waiting ${waited}`,
+    standing,
     request.bpm && `${Math.round(request.bpm)} BPM`,
     request.musicalKey,
     request.inLibrary && 'In your library',
@@ -77,7 +74,10 @@ export const BoothRow = memo(
               </Text>
               <Text>{artist}</Text>
               <Text variant="small" tone="muted">
-                {factsOf(request, waited)}
+                {factsOf(
+                  request,
+                  rank === null ? 'Left the queue' : `Waiting ${waited}`,
+                )}
               </Text>
               {notes.slice(0, NOTES_SHOWN).map(({from, text}, index) => (
                 <Text key={index} variant="small" tone="info">
@@ -109,42 +109,12 @@ export const BoothRow = memo(
                 onUndo={() => undo(requestId)}
               />
             ) : (
-              <Row gap="xs">
-                <Button
-                  compact
-                  grow
-                  icon={wide ? Play : undefined}
-                  label="Play"
-                  spokenLabel={`Play ${title}`}
-                  disabled={disabled}
-                  onPress={() => move({requestId, action: 'play'})}
-                />
-                <Button
-                  compact
-                  variant="quiet"
-                  label="Skip"
-                  spokenLabel={`Skip ${title}`}
-                  disabled={disabled}
-                  onPress={() => move({requestId, action: 'skip'})}
-                />
-                <Button
-                  compact
-                  variant="quiet"
-                  label="Reject"
-                  spokenLabel={`Reject ${title}`}
-                  disabled={disabled}
-                  onPress={() => onReject(request)}
-                />
-                <IconButton
-                  icon={Pin}
-                  variant={upNext ? 'filled' : 'plain'}
-                  label={`${upNext ? 'Unmark' : 'Mark'} ${title} as up next`}
-                  disabled={disabled}
-                  onPress={() =>
-                    move({requestId, action: upNext ? 'uncue' : 'cue'})
-                  }
-                />
-              </Row>
+              <RowActions
+                request={request}
+                disabled={disabled}
+                move={move}
+                onReject={onReject}
+              />
             )}
           </Stack>
         </Layout>
