@@ -67,6 +67,3 @@ export const venueDay = (epochMs: number, timeZone: string): string => {
   const date = wall.slice(0, 10);
   return wall.slice(11) < DAY_STARTS_AT ? addDays(date, -1) : date;
 };
-
-export const venueDayEnd = (date: string, timeZone: string): number =>
-  instantAt(`${addDays(date, 1)}T${DAY_STARTS_AT}`, timeZone);

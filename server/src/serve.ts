@@ -3,6 +3,7 @@ import {networkInterfaces} from 'node:os';
 import closeWithGrace from 'close-with-grace';
 import QRCode from 'qrcode';
 import {buildServer} from './buildServer';
+import {claimDataDir} from './platform/database/claimDataDir';
 import {watchDeadlines} from './platform/deadlines';
 import {isPublicServer} from './platform/exposure';
 import type {Settings} from './platform/settings';
@@ -52,6 +53,9 @@ export async function serve(
   const settings: Settings = lan
     ? {...given, host: '0.0.0.0', trial: true}
     : given;
+  const claim = settings.databaseUrl
+    ? undefined
+    : claimDataDir(settings.dataDir);
   const {app, services} = await buildServer({settings, webRoot});
   await app.listen({host: settings.host, port: settings.port, backlog: 8192});
   const {port} = app.server.address() as AddressInfo;
@@ -67,6 +71,7 @@ export async function serve(
       }
       await stopDeadlines();
       await app.close();
+      claim?.close();
     },
   );
   // Under npm a signal arrives twice, which close-with-grace would take as "stop at once".

@@ -13,9 +13,9 @@ const ROUTE = 'GET /events/event-1/wall';
 const wall = defineLiveList<List>({
   path: eventId => `/events/${eventId}/wall`,
   frames: {
-    'shoutout:removed': (list, {id}) => ({
+    'queue:update': (list, {requests}) => ({
       ...list,
-      ids: list.ids.filter(other => other !== id),
+      ids: list.ids.filter(id => !requests.some(row => row.id === id)),
     }),
   },
 });
@@ -28,7 +28,7 @@ const Wall = () => (
 
 const removal = (id: string, version: number, eventId = 'event-1') => ({
   eventId,
-  id,
+  requests: [{id}],
   version,
   since: version - 1,
 });
@@ -58,9 +58,9 @@ const show = async () => {
 test("applies this event's newer frames without fetching", async () => {
   const {emit, server} = await show();
   const fetches = server.callsTo(ROUTE).length;
-  await emit('shoutout:removed', removal('ann', 1));
-  await emit('shoutout:removed', removal('cy', 2, 'another-event'));
-  await emit('shoutout:removed', removal('bob', 2));
+  await emit('queue:update', removal('ann', 1));
+  await emit('queue:update', removal('cy', 2, 'another-event'));
+  await emit('queue:update', removal('bob', 2));
   expect(await screen.findByText('[ann cy]')).toBeTruthy();
   expect(server.callsTo(ROUTE)).toHaveLength(fetches);
 });
@@ -68,14 +68,14 @@ test("applies this event's newer frames without fetching", async () => {
 test('fetches again after a gap', async () => {
   const {emit, server} = await show();
   server.answers[ROUTE] = {version: 3, ids: ['cy']};
-  await emit('shoutout:removed', removal('bob', 3));
+  await emit('queue:update', removal('bob', 3));
   expect(await screen.findByText('[cy]')).toBeTruthy();
 });
 
 test('a slow fetch undoes neither a frame nor a patch', async () => {
   const {emit, slowFetch, store} = await show();
   const answer = await slowFetch();
-  await emit('shoutout:removed', removal('bob', 2));
+  await emit('queue:update', removal('bob', 2));
   store.dispatch(wall.patch('event-1', l => ({...l, ids: [...l.ids, 'me']})));
   answer({version: 1, ids: ['ann', 'bob', 'cy', 'di']});
   expect(await screen.findByText('[ann cy di me]')).toBeTruthy();
@@ -84,7 +84,7 @@ test('a slow fetch undoes neither a frame nor a patch', async () => {
 test('a gap heard during a fetch leads to one more', async () => {
   const {emit, slowFetch, server} = await show();
   const answer = await slowFetch();
-  await emit('shoutout:removed', removal('bob', 3));
+  await emit('queue:update', removal('bob', 3));
   server.answers[ROUTE] = {version: 3, ids: ['cy']};
   answer({version: 1, ids: ['ann', 'bob', 'cy']});
   expect(await screen.findByText('[cy]')).toBeTruthy();
@@ -99,7 +99,7 @@ test('catches up after a reconnect', async () => {
 
 test('is shown offline after a relaunch, without what was removed', async () => {
   const {emit} = await show();
-  await emit('shoutout:removed', removal('bob', 2));
+  await emit('queue:update', removal('bob', 2));
   await waitFor(async () =>
     expect(await AsyncStorage.getItem('persist:live-requests')).toMatch(
       /ann\W+cy/,

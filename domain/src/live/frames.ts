@@ -1,27 +1,22 @@
-import type {ChatFrames} from '../chat/frames';
 import type {VenueEvent} from '../events/schemas';
-import type {OrderFrames, OrderMine} from '../orders/frames';
 import type {Payment} from '../payments/schemas';
 import type {BoothRequest, MyRequest, SongRequest} from '../queue/schemas';
 import type {Problem} from '../reasons';
-import type {ShoutoutFrames, ShoutoutMine} from '../shoutouts/frames';
-import type {VipFrames, VipMine} from '../vip/frames';
 import type {Versioned} from './versioned';
 
 /** One of these is set in each `mine:update`. */
-export interface MineUpdate extends ShoutoutMine, OrderMine, VipMine {
+export interface MineUpdate {
   request?: MyRequest;
   payment?: Payment;
 }
 
 /** What the server sends: each frame's `data`, by its `type`. */
-export interface ServerFrames
-  extends ChatFrames, ShoutoutFrames, OrderFrames, VipFrames {
+export interface ServerFrames {
   joined: {now: string; eventId?: string; version?: number};
   pong: {now: string};
   ack: {key: string};
   refused: Problem & {key?: string};
-  /** DJs and managers get booth rows, a TV only songs that have started. */
+  /** DJs and managers get booth rows. */
   'queue:update': Versioned & {requests: (SongRequest | BoothRequest)[]};
   'event:update': {event: VenueEvent};
   'event:ended': {eventId: string};

@@ -25,13 +25,6 @@ export interface SocketSend {
 /** Hooks run inside the transaction of whoever sets them off. */
 interface Hooks {
   onEventEnd(tx: Tx, event: EventRow): Promise<void>;
-  /** A manager removed a guest from an event, which is locked. */
-  onGuestRemove(
-    tx: Tx,
-    guest: {event: EventRow; userId: string},
-  ): Promise<void>;
-  /** The venue's banned or allowed terms changed. */
-  onTermsChange(tx: Tx, venueId: string): Promise<void>;
   /** Runs after the venue's live event has ended. */
   onVenueClose(tx: Tx, venueId: string): Promise<void>;
   /** Runs before the user's row goes. Afterwards nothing may hold their text. */

@@ -3,7 +3,7 @@ import {authenticate} from '../accounts/sessions';
 import {readAccess} from '../events/access';
 import type {Db} from '../platform/database/tables';
 import type {Standing} from '../platform/feature';
-import {guestRoom, MODERATOR_ROOM, roleRoom} from '../platform/live/tell';
+import {guestRoom, roleRoom} from '../platform/live/tell';
 import {Refusal} from '../platform/refusal';
 import {rolesOf} from '../venues/staff';
 
@@ -23,9 +23,6 @@ export async function readMembership(
   const rooms = (await rolesOf(db, user.id)).map(({venueId, role}) =>
     roleRoom(venueId, role),
   );
-  if (user.platformRole === 'moderator') {
-    rooms.push(MODERATOR_ROOM);
-  }
   if (!eventId) {
     return {rooms};
   }

@@ -66,8 +66,7 @@ export const AgeGate = ({
     <BlobScreen
       title="Make the night yours"
       subtitle={
-        SUBTITLES[name] ??
-        'Request songs, send shoutouts and book a table, right from the floor.'
+        SUBTITLES[name] ?? 'Send songs to the DJ, right from the floor.'
       }>
       <DateField
         label="Date of birth"

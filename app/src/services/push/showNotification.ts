@@ -18,7 +18,7 @@ export const showNotification = async ({
 }: PushMessage): Promise<void> => {
   const channelId = await notifee.createChannel({
     id: 'updates',
-    name: 'Your songs, shoutouts, tables and orders',
+    name: 'Your songs and refunds',
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });

@@ -6,7 +6,6 @@ export const userRoom = (userId: string): string => `user:${userId}`;
 export const roleRoom = (venueId: string, role: Role): string =>
   `venue:${venueId}:${role}`;
 export const guestRoom = (eventId: string): string => `guests:${eventId}`;
-export const MODERATOR_ROOM = 'moderators';
 
 export function tellRooms(tx: Tx, rooms: string[], frame: ServerFrame): void {
   tx.publish({kind: 'frame', rooms, frame});

@@ -1,4 +1,0 @@
-import {id, object, type Infer} from '../schema';
-
-export const record = object({id: id()});
-export type Order = Infer<typeof record>;

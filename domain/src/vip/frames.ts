@@ -1,9 +1,0 @@
-import type {VipReservation} from './schemas';
-
-export interface VipFrames {
-  'reservation:update': {reservation: VipReservation};
-}
-
-export interface VipMine {
-  reservation?: VipReservation;
-}
