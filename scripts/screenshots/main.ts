@@ -9,7 +9,7 @@ import {songs} from '../demo/songs';
 import {buildAll} from '../lib/build';
 import {root} from '../lib/install.js';
 
-const HEIGHT = 812;
+const HEIGHT = 800;
 const SETTLE_MS = 1000;
 const deviceScaleFactor = 1.5;
 const path = join(root, 'docs/images/queue.png');
