@@ -77,6 +77,7 @@ export const RequestForm = ({
           title: merged
             ? 'Already queued, so your vote was added'
             : 'Sent to the DJ',
+          detail: request.title,
           tone: 'success',
         });
         void push.register();

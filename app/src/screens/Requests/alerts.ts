@@ -10,7 +10,7 @@ import type {PushMessage} from '../../services/push';
 
 const HEADLINES: Partial<Record<RequestStatus, string>> = {
   playing: 'Your song is playing',
-  skipped: 'The DJ skipped your song',
+  skipped: "Your song wasn't played",
   rejected: 'The DJ turned your song down',
 };
 
