@@ -8,7 +8,7 @@
     <meta name="theme-color" content="#FF8A3C" />
     <meta
       name="description"
-      content="Request songs, send shoutouts and book a table, live at the venue." />
+      content="Send songs to the DJ, live at the venue." />
     <title>Live Requests</title>
     <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
     <link rel="manifest" href="/manifest.webmanifest" />

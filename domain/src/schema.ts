@@ -22,7 +22,7 @@ const MAX_INTEGER = 2 ** 31 - 1;
 export const MAX_CENTS = 1_000_000_000;
 export const ID_PATTERN = /^[\w-]{1,64}$/;
 
-const VISIBLE = /[^\s\p{Cc}\p{Cf}]/u;
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\u115F\u1160\u2800\u3164\uFFA0]/u;
 const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
 /** Wording that reads well under a form field. Pass it to every `validate`. */

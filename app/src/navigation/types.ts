@@ -5,30 +5,18 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {IconComponent} from '../components/theme/primitives';
 import type {LazyPart} from '../utils/lazyPart';
 import type {AccountParams} from './areas/account';
-import type {AnalyticsParams} from './areas/analytics';
 import type {BoothParams} from './areas/booth';
-import type {ChatParams} from './areas/chat';
 import type {CoreParams} from './areas/core';
 import type {LibraryParams} from './areas/library';
-import type {OrdersParams} from './areas/orders';
 import type {QueueParams} from './areas/queue';
-import type {ShoutoutsParams} from './areas/shoutouts';
-import type {TvParams} from './areas/tv';
 import type {VenueParams} from './areas/venue';
-import type {VipParams} from './areas/vip';
 
 export type RootParams = AccountParams &
-  AnalyticsParams &
   BoothParams &
-  ChatParams &
   CoreParams &
   LibraryParams &
-  OrdersParams &
   QueueParams &
-  ShoutoutsParams &
-  TvParams &
-  VenueParams &
-  VipParams;
+  VenueParams;
 
 export type ScreenName = keyof RootParams;
 
@@ -65,16 +53,6 @@ export type HubTabProps = {
 
 export type VenueProps = {venue: Venue};
 
-export type ConsoleTabProps = VenueProps & {
-  /** The live event, if there is one. */
-  event: VenueEvent | null;
-  role: Role;
-  /** Every tab stays mounted, so that its count and alerts work out of sight. */
-  active: boolean;
-  /** Call from an effect with the number of things waiting for staff. */
-  onCount: (count: number) => void;
-};
-
 interface Tab<Props> {
   /** The last part of its address. */
   key: string;
@@ -83,7 +61,6 @@ interface Tab<Props> {
 }
 
 export type HubTab = Tab<HubTabProps> & {icon: IconComponent};
-export type ConsoleTab = Tab<ConsoleTabProps>;
 
 export interface Shortcut<Context> {
   title: string;
@@ -95,9 +72,7 @@ export interface Shortcut<Context> {
 /** What one part of the product adds to the screens that all parts share. */
 export interface Contributions {
   hubTabs: HubTab[];
-  consoleTabs: ConsoleTab[];
   managerCards: Shortcut<Venue>[];
-  profileRows: Shortcut<void>[];
   /** Sections of a venue's public page. */
   venueSections: LazyPart<VenueProps>[];
   /** Components that draw nothing and stay mounted while someone is signed in. */

@@ -93,6 +93,9 @@ it('keeps the last manager, and gives a role once per invite link', async () => 
   const later = await signUp(night.server.url, 'Later', 'later@example.com');
   expect((await later.get('/me')).roles).toEqual([]);
   const token = invite.url.split('/').at(-1);
+  expect(await outcome(night.manager.post('/invites/accept', {token}))).toBe(
+    'invalid',
+  );
   expect((await later.post('/invites/accept', {token})).member.role).toBe('dj');
   expect(await outcome(later.post('/invites/accept', {token}))).toBe(
     'not_found',

@@ -34,6 +34,11 @@ async function settle(
   await change(tx, row, {status, rejectReason, upNext: 0, endedAt: tx.now});
 }
 
+const ranLongEnough = (row: RequestRow, until: number | null): boolean =>
+  row.startedAt !== null &&
+  until !== null &&
+  until - row.startedAt >= COUNTS_AS_PLAYED_AFTER;
+
 interface BoothAction {
   summary: string;
   from: RequestStatus[];
@@ -63,16 +68,9 @@ export const BOOTH_ACTIONS: Record<string, BoothAction> = {
   skip: {
     summary: 'Skips a song; after 30 seconds of play it counts as played',
     from: ['playing', 'queued'],
-    isDone: row => row.status === 'skipped',
+    isDone: row => row.status === 'skipped' || ranLongEnough(row, row.endedAt),
     apply: (tx, row) =>
-      settle(
-        tx,
-        row,
-        row.startedAt !== null &&
-          tx.now - row.startedAt >= COUNTS_AS_PLAYED_AFTER
-          ? 'played'
-          : 'skipped',
-      ),
+      settle(tx, row, ranLongEnough(row, tx.now) ? 'played' : 'skipped'),
   },
   reject: {
     summary: 'Turns a song down',

@@ -191,11 +191,12 @@ export async function supportRequest(
   userId: string,
 ): Promise<void> {
   const {event, row} = await lockRequest(tx, id);
+  if (row.status === 'queued' && (await isSupporter(tx.db, id, userId))) {
+    return;
+  }
   assertTakingRequests(event, tx.now);
   assertQueued(row);
-  if (!(await isSupporter(tx.db, id, userId))) {
-    await addSupport(tx, row, userId, {asked: false, note: ''});
-  }
+  await addSupport(tx, row, userId, {asked: false, note: ''});
 }
 
 export async function withdrawRequest(

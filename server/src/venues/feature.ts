@@ -7,6 +7,7 @@ import {
   venueChanges,
   venueInput,
   venueRecord,
+  type VenueChanges,
 } from '@live-requests/domain/venues/schemas';
 import {signedIn} from '../accounts/guards';
 import {toUser} from '../accounts/sessions';
@@ -32,6 +33,13 @@ const DEFAULTS = {
   cooldownMinutes: 60,
   terms: '{"banned":[],"allowed":[]}',
 };
+
+function checkDetails({name, city, currency}: VenueChanges): void {
+  screen({name, city});
+  if (currency && !Intl.supportedValuesOf('currency').includes(currency)) {
+    throw fieldRefusal('currency', `${currency} is not a currency code`);
+  }
+}
 
 const me = route({
   method: 'GET',
@@ -79,7 +87,7 @@ const open = route({
   body: venueInput,
   answer: object({venue: venueRecord}),
   handle: async ({body: {geo, ...fields}, db, write, exposure}, {user}) => {
-    screen({name: fields.name, city: fields.city});
+    checkDetails(fields);
     const venueId = await write(async tx => {
       const id = newId();
       await tx.db
@@ -113,7 +121,7 @@ const change = route({
     {body: {geo, boostTiers, shoutoutTiers, ...fields}, db, write},
     {venue: {id}},
   ) => {
-    screen({name: fields.name, city: fields.city});
+    checkDetails(fields);
     await write(async tx => {
       const before = await lockVenue(tx, id);
       const {name, city, currency} = {...before, ...fields};

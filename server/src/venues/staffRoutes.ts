@@ -10,9 +10,9 @@ import {memberRecord, staffInput} from '@live-requests/domain/venues/schemas';
 import {signedIn} from '../accounts/guards';
 import {route, type Route} from '../platform/http/route';
 import {digest, newSecret} from '../platform/ids';
-import {found} from '../platform/refusal';
+import {found, Refusal} from '../platform/refusal';
 import {atVenue} from './guards';
-import {listMembers, setRole} from './staff';
+import {listMembers, roleAt, setRole} from './staff';
 
 const INVITE_LASTS = 7 * DAY;
 
@@ -40,9 +40,11 @@ export const staffRoutes: Route[] = [
     }),
     handle: async (
       {body: {email, role}, db, write, exposure},
-      {user, venue},
+      {user, venue, token},
     ) => {
-      const {userId, token} = await write(async tx => {
+      // A Retry rebuilds the link from its stored seed, which is useless without the session.
+      const secretFrom = (seed: string): string => digest(token + seed);
+      const outcome = await write(async tx => {
         const known = await tx.db
           .selectFrom('users')
           .select('id')
@@ -51,24 +53,25 @@ export const staffRoutes: Route[] = [
         // Anyone can open a venue, so an unapproved one must not learn who has an account.
         if (known && venue.partner) {
           await setRole(tx, venue.id, known.id, role);
-          return {userId: known.id, token: null};
+          return {userId: known.id, seed: ''};
         }
-        const secret = newSecret();
+        const seed = newSecret();
         await tx.db
           .insertInto('staff_invites')
           .values({
-            tokenHash: digest(secret),
+            tokenHash: digest(secretFrom(seed)),
             venueId: venue.id,
             role,
             invitedBy: user.id,
             expiresAt: tx.now + INVITE_LASTS,
           })
           .execute();
-        return {userId: null, token: secret};
+        return {userId: null, seed};
       });
+      const {userId, seed} = outcome;
       return userId
         ? {member: found((await listMembers(db, venue.id, userId))[0])}
-        : {invite: {url: `${exposure().linkBase}/invite/${token}`}};
+        : {invite: {url: `${exposure().linkBase}/invite/${secretFrom(seed)}`}};
     },
   }),
   route({
@@ -89,6 +92,12 @@ export const staffRoutes: Route[] = [
             .executeTakeFirst(),
           'This invite has been used or has expired. Ask for a new one.',
         );
+        if ((await roleAt(tx.db, invite.venueId, user.id)) === 'manager') {
+          throw new Refusal(
+            'invalid',
+            'You already manage this venue. Pass the link on.',
+          );
+        }
         await setRole(tx, invite.venueId, user.id, invite.role);
         return invite.venueId;
       });

@@ -10,7 +10,6 @@ export type CoreParams = {
   Join: {code?: string} | undefined;
   Hub: {eventId: string} & Partial<NavigatorScreenParams<HubTabParams>>;
   VenuePage: {venueId: string};
-  Console: {venueId: string; tab?: string};
   NotFound: undefined;
 };
 

@@ -1,7 +1,0 @@
-import type {Area} from '../types';
-
-export type AnalyticsParams = {Dashboard: {venueId: string}};
-
-export const analyticsArea: Area<AnalyticsParams> = {
-  screens: {},
-};

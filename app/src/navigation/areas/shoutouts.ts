@@ -1,7 +1,0 @@
-import type {Area} from '../types';
-
-export type ShoutoutsParams = Record<never, never>;
-
-export const shoutoutsArea: Area<ShoutoutsParams> = {
-  screens: {},
-};
