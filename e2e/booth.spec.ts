@@ -8,6 +8,7 @@ import {
   screenshot,
   test,
 } from './support';
+import {ask} from './requestForm';
 
 const LEVELS = {title: 'Levels', artist: 'Avicii'};
 const TITANIUM = {title: 'Titanium', artist: 'David Guetta'};
@@ -43,9 +44,13 @@ for (const insecure of [false, true]) {
     const booth = await open(`/booth/${night.venue.id}`, {as: dj, insecure});
     await expect(booth.getByText('No requests waiting')).toBeVisible();
 
-    await requestSong(ana, night.event, {...LEVELS, note: 'For my birthday'});
+    const link = `/j/${night.event.joinCode}`;
+    await ask(await open(link, {as: ana, insecure}), LEVELS);
     await expectOrder(booth, ['Levels']);
-    await pay(ben, 'boost', await requestSong(ben, night.event, TITANIUM), 500);
+    const phone = await open(link, {as: ben, insecure});
+    await phone.getByRole('radio', {name: /^\$5\.00/}).click();
+    await ask(phone, TITANIUM);
+    await button(phone, 'Pay $5.00').click();
 
     await expectOrder(booth, ['Titanium', 'Levels']);
     await expect(rows(booth).filter({hasText: 'Titanium'})).toContainText(

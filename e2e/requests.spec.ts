@@ -7,6 +7,7 @@ import {
   screenshot,
   test,
 } from './support';
+import {ask} from './requestForm';
 
 const LEVELS = {title: 'Levels', artist: 'Avicii'};
 const STROBE = {title: 'Strobe', artist: 'deadmau5'};
@@ -16,12 +17,6 @@ const own = (page: Page): Locator =>
   page.getByRole('region', {name: 'Your requests'});
 const button = (page: Page, name: string | RegExp): Locator =>
   page.getByRole('button', {name, exact: true});
-
-async function ask(page: Page, song: typeof LEVELS): Promise<void> {
-  await page.getByLabel('Song title').fill(song.title);
-  await page.getByLabel('Artist').fill(song.artist);
-  await button(page, 'Request song').click();
-}
 
 test('Acceptance 4: request limit', async ({night, open}) => {
   const phone = await open(tabOf(night.event), {as: await night.guest()});

@@ -9,6 +9,7 @@ import type {VenueRow} from './tables';
 
 export interface Crew {
   user: UserRow;
+  token: string;
   venue: VenueRow;
   role: Role;
 }
@@ -21,11 +22,11 @@ export const atVenue =
       param('id'),
   ): Guard<Crew> =>
   async arrival => {
-    const {user} = await signedIn(arrival);
+    const {user, token} = await signedIn(arrival);
     const venue = await loadVenueRow(arrival.db, await locate(arrival));
     const role = await roleAt(arrival.db, venue.id, user.id);
     if (!role || !actsAs(role, ...roles)) {
       throw new Refusal('forbidden');
     }
-    return {user, venue, role};
+    return {user, token, venue, role};
   };
