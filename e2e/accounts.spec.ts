@@ -96,19 +96,17 @@ test('a wrong password is told inline, and a revoked session returns to its plac
   await expect(page.getByText(night.event.title)).toBeVisible();
 });
 
-test('each role lands on its own screen', async ({open, night}) => {
-  const {id} = night.venue;
-  const landings = [
-    [night.manager, `/venue/${id}/manage`],
-    [await night.hire('dj'), `/booth/${id}`],
-    [await night.hire('staff'), '/home'],
-    [await night.hire('display'), '/home'],
-  ] as const;
-  for (const [as, path] of landings) {
-    const page = await open('/', {as});
-    await expect(page).toHaveURL(url => url.pathname.startsWith(path));
-  }
-});
+for (const [role, path] of [
+  ['manager', '/venue/ID/manage'],
+  ['dj', '/booth/ID'],
+  ['staff', '/home'],
+  ['display', '/home'],
+] as const) {
+  test(`the ${role} role lands on ${path}`, async ({open, night}) => {
+    const page = await open('/', {as: await night.hire(role)});
+    await expect(page).toHaveURL(path.replace('ID', night.venue.id));
+  });
+}
 
 test('someone with several roles chooses, and can go out as a guest', async ({
   open,

@@ -11,8 +11,8 @@ const areas = [
   coreArea,
   accountArea,
   queueArea,
-  boothArea,
   venueArea,
+  boothArea,
   libraryArea,
 ];
 

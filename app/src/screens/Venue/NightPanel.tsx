@@ -69,7 +69,7 @@ export const NightPanel = ({event, featured, onOpen}: Props): ReactElement => {
             <Button
               compact
               grow
-              variant="danger"
+              variant="quiet"
               label="End"
               spokenLabel={`End ${title}`}
               disabled={offline}
