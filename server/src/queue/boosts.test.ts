@@ -92,6 +92,11 @@ it('accounts for every request and cent over a 12-hour night', async () => {
     pick: fc.nat(1000),
   });
   const ids = new Set<string>();
+  // Concurrent steps land in any order, so one kept boost is made certain.
+  const opener = await ask(guests[0], 'Opener');
+  await pay(guests[0], 'boost', opener, 500);
+  await night.manager.post(`/requests/${opener}/finish`);
+  ids.add(opener);
   const take = async ({move, who, pick}) => {
     const id = [...ids].slice(-4)[pick % 4] ?? 'none';
     if (move === 'ask') ids.add(await ask(guests[who], `Song ${pick % 80}`));
