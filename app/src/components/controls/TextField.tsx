@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {radius, sizes, space} from '../../constants/metrics';
 import {themedStyles} from '../../hooks/useTheme';
 import {BareInput, type BareInputProps} from './BareInput';
+import {fieldBox} from './fieldBox';
 import {FieldFrame, type FieldFrameProps} from './FieldFrame';
 import {IconButton} from './IconButton';
 
@@ -78,19 +79,7 @@ export const TextField = ({
 };
 
 const useStyles = themedStyles(colors => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderRadius: radius.field,
-    borderColor: colors.fieldEdge,
-    backgroundColor: colors.card,
-  },
-  focused: {
-    borderColor: colors.brandText,
-    boxShadow: `0 0 0 3px ${colors.warmEdge}`,
-  },
-  invalid: {borderColor: colors.danger},
+  ...fieldBox(colors),
   disabled: {backgroundColor: colors.quiet},
   input: {
     minHeight: sizes.field - 2,
